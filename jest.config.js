@@ -1,0 +1,44 @@
+const BABEL_PATTERN = '\\.[jt]sx?$';
+
+function createProject(platform, testDirectories) {
+  const { watchPlugins, ...preset } = require(
+    `jest-expo/${platform}/jest-preset`,
+  );
+  return {
+    ...preset,
+    roots: testDirectories.map((directory) => `<rootDir>/test/${directory}`),
+    resolver: 'react-native-worklets/jest/resolver.js',
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^@/(.*)$': '<rootDir>/$1',
+    },
+    // lucide-react-native ships ES modules with the .mjs extension.
+    transform: {
+      ...preset.transform,
+      '\\.mjs$': preset.transform[BABEL_PATTERN],
+    },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(lucide-react-native|@shopify/flash-list|'),
+    ),
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/setup-property-tests.ts',
+      '<rootDir>/test/support/setup-react-native.ts',
+    ],
+  };
+}
+
+module.exports = {
+  // The first test of a file also transforms the React Native module graph.
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'unit',
+      roots: ['<rootDir>/test/unit'],
+      moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+      transformIgnorePatterns: ['/node_modules/(?!expo/virtual)'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setup-property-tests.ts'],
+    },
+    createProject('ios', ['screens', 'device']),
+    createProject('android', ['screens', 'device']),
+  ],
+};

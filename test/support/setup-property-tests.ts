@@ -1,0 +1,5 @@
+import * as fc from 'fast-check';
+
+fc.configureGlobal({
+  seed: Number(process.env.PROPERTY_TEST_SEED ?? 20270111),
+});
