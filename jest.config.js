@@ -38,6 +38,12 @@ module.exports = {
       transformIgnorePatterns: ['/node_modules/(?!expo/virtual)'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setup-property-tests.ts'],
     },
+    {
+      displayName: 'build',
+      roots: ['<rootDir>/test/build'],
+      moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+      transformIgnorePatterns: ['/node_modules/(?!expo/virtual)'],
+    },
     createProject('ios', ['screens', 'device']),
     createProject('android', ['screens', 'device']),
   ],
