@@ -1,0 +1,80 @@
+import {
+  createSectionResolver,
+  NON_LETTER_SECTION,
+} from '@/lib/contacts/section-letter';
+
+export interface NamedRecord {
+  id: string;
+  name: string;
+}
+
+export interface SortKey extends NamedRecord {
+  section: string;
+}
+
+interface NameOrder {
+  getSection: (name: string) => string;
+  compareSortKeys: (left: SortKey, right: SortKey) => number;
+}
+
+// The other options differ between the iOS and Android implementations in Hermes.
+const COLLATOR_OPTIONS = { sensitivity: 'base', numeric: true } as const;
+
+function createCollator(locale: string): Intl.Collator {
+  try {
+    return new Intl.Collator(locale, COLLATOR_OPTIONS);
+  } catch {
+    // A device can report a tag that is not valid BCP 47, such as "en_US".
+    return new Intl.Collator(undefined, COLLATOR_OPTIONS);
+  }
+}
+
+function compareCodeUnits(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
+
+/**
+ * Orders by section, then name, then id. Comparing sections first keeps each section
+ * contiguous whatever the platform's collation data says.
+ */
+export function createNameOrder(locale: string): NameOrder {
+  const collator = createCollator(locale);
+  // Each collator call is a native call on Android, and section pairs repeat.
+  const orderBySectionPair = new Map<string, number>();
+
+  function compareSections(left: string, right: string): number {
+    if (left === NON_LETTER_SECTION) return 1;
+    if (right === NON_LETTER_SECTION) return -1;
+    const sectionPair = `${left} ${right}`;
+    let order = orderBySectionPair.get(sectionPair);
+    if (order === undefined) {
+      order = collator.compare(left, right) || compareCodeUnits(left, right);
+      orderBySectionPair.set(sectionPair, order);
+    }
+    return order;
+  }
+
+  return {
+    getSection: createSectionResolver(collator, locale),
+    compareSortKeys: (left, right) =>
+      left.section === right.section
+        ? collator.compare(left.name, right.name) ||
+          compareCodeUnits(left.id, right.id)
+        : compareSections(left.section, right.section),
+  };
+}
+
+/** Returns a comparator for the A–Z order of the Index in `locale`. */
+export function createNameComparator(
+  locale: string,
+): (left: NamedRecord, right: NamedRecord) => number {
+  const { getSection, compareSortKeys } = createNameOrder(locale);
+  const createSortKey = ({ id, name }: NamedRecord): SortKey => ({
+    id,
+    name,
+    section: getSection(name),
+  });
+  return (left, right) =>
+    compareSortKeys(createSortKey(left), createSortKey(right));
+}

@@ -1,0 +1,120 @@
+import { foldText } from '@/lib/search/normalize-search-text';
+
+export const MAX_COUNTRY_CODE_LENGTH = 3;
+/** Fewer digits are a short code, an extension or part of a label. */
+export const MIN_FULL_NUMBER_LENGTH = 7;
+/** After this many digits, a slash introduces an alternative ending: "…0958/59". */
+const MIN_LENGTH_BEFORE_ALTERNATIVE = 10;
+
+const NON_DIGIT = /\D/g;
+const PLUS_BEFORE_FIRST_DIGIT = /^\D*\+[\s(]*\d/;
+const BRACKETED_TRUNK_PREFIX =
+  /(\p{Nd}[\s\p{Cf}).-]*)([(（]\s*[0０]\s*[)）])/gu;
+const INTERNATIONAL_PREFIX = /^(?:\+|00)/;
+// 0 in most countries; 1 in North America and 8 in Russia, before ten digits.
+const NATIONAL_PREFIX = /^(?:0|[18](?=\d{10}$))/;
+const PERCENT_ENCODED_ASCII = /%[2-7][\da-f]/gi;
+// A letter or a pause character ends a number. Japanese keyboards type ー for a hyphen.
+const NUMBER_CANDIDATE = /(?:\+[\s(]*)?\d(?:ー|[^\p{L},;:#+|&、])*/gu;
+// Each occurs both inside one number ("030/901820") and between two numbers.
+const AMBIGUOUS_SEPARATOR = /\/| - | {2,}/g;
+
+/** Returns the digits of `text`, in any script, as ASCII digits. */
+export function extractDigits(text: string): string {
+  return foldText(text).replace(NON_DIGIT, '');
+}
+
+/** Returns every digit of `phone`, after a "+" if one precedes the first digit. */
+export function extractPhoneDigits(phone: string): string {
+  const prefix = PLUS_BEFORE_FIRST_DIGIT.test(foldText(phone)) ? '+' : '';
+  return prefix + extractDigits(phone);
+}
+
+/** Replaces the "(0)" of "+44 (0)20" with spaces, so that indices stay valid. */
+export function maskTrunkPrefix(phone: string): string {
+  return phone.replace(
+    BRACKETED_TRUNK_PREFIX,
+    (_match, precedingText: string, trunkPrefix: string) =>
+      precedingText + ' '.repeat(trunkPrefix.length),
+  );
+}
+
+/** Returns the length of the leading "+" or "00" of `phoneDigits`; 0 if it has none. */
+export function getInternationalPrefixLength(phoneDigits: string): number {
+  return INTERNATIONAL_PREFIX.exec(phoneDigits)?.[0].length ?? 0;
+}
+
+export function removeNationalPrefix(phoneDigits: string): string {
+  return phoneDigits.replace(NATIONAL_PREFIX, '');
+}
+
+function hasFullNumberLength(text: string): boolean {
+  return extractDigits(text).length >= MIN_FULL_NUMBER_LENGTH;
+}
+
+function removeSecondNumber(candidate: string): string {
+  for (const separator of candidate.matchAll(AMBIGUOUS_SEPARATOR)) {
+    const leftText = candidate.slice(0, separator.index);
+    const rightText = candidate.slice(separator.index);
+    const isAlternativeEnding =
+      separator[0] === '/' &&
+      extractDigits(leftText).length >= MIN_LENGTH_BEFORE_ALTERNATIVE;
+    if (
+      isAlternativeEnding ||
+      (hasFullNumberLength(leftText) && hasFullNumberLength(rightText))
+    ) {
+      return leftText;
+    }
+  }
+  return candidate;
+}
+
+/**
+ * Returns the digits and leading "+" of the first number in `phone`, without labels,
+ * extension or bracketed trunk prefix. Returns undefined if `phone` has no digit.
+ */
+export function getDialableNumber(phone: string): string | undefined {
+  const decodedPhone = phone.replace(PERCENT_ENCODED_ASCII, decodeURIComponent);
+  const candidates = foldText(decodedPhone).match(NUMBER_CANDIDATE);
+  if (!candidates) return undefined;
+  const candidate = candidates.find(hasFullNumberLength) ?? candidates[0];
+  return extractPhoneDigits(maskTrunkPrefix(removeSecondNumber(candidate)));
+}
+
+function isInternationalFormOf(
+  number: string,
+  nationalNumber: string,
+): boolean {
+  const prefixLength = getInternationalPrefixLength(number);
+  const significantDigits = removeNationalPrefix(nationalNumber);
+  const countryCodeLength =
+    number.length - prefixLength - significantDigits.length;
+  return (
+    prefixLength > 0 &&
+    hasFullNumberLength(nationalNumber) &&
+    countryCodeLength <= MAX_COUNTRY_CODE_LENGTH &&
+    number.endsWith(significantDigits)
+  );
+}
+
+function removeDiallingPrefix(number: string): string {
+  const prefixLength = getInternationalPrefixLength(number);
+  return prefixLength > 0
+    ? number.slice(prefixLength)
+    : removeNationalPrefix(number);
+}
+
+/** Compares two phones, ignoring formatting and national or international form. */
+export function arePhoneNumbersEqual(
+  leftPhone: string | undefined,
+  rightPhone: string | undefined,
+): boolean {
+  const leftNumber = getDialableNumber(leftPhone ?? '');
+  const rightNumber = getDialableNumber(rightPhone ?? '');
+  if (leftNumber === undefined || rightNumber === undefined) return false;
+  return (
+    removeDiallingPrefix(leftNumber) === removeDiallingPrefix(rightNumber) ||
+    isInternationalFormOf(leftNumber, rightNumber) ||
+    isInternationalFormOf(rightNumber, leftNumber)
+  );
+}
