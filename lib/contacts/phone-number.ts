@@ -3,21 +3,21 @@ import { foldText } from '@/lib/search/normalize-search-text';
 export const MAX_COUNTRY_CODE_LENGTH = 3;
 /** Fewer digits are a short code, an extension or part of a label. */
 export const MIN_FULL_NUMBER_LENGTH = 7;
-/** After this many digits, a slash introduces an alternative ending: "…0958/59". */
-const MIN_LENGTH_BEFORE_ALTERNATIVE = 10;
+/** After this many digits, a slash or bracket starts a note: "/59" or "(24h)". */
+const MIN_LENGTH_BEFORE_NOTE = 10;
+const NOTE_SEPARATORS = ['/', '('];
 
 const NON_DIGIT = /\D/g;
 const PLUS_BEFORE_FIRST_DIGIT = /^\D*\+[\s(]*\d/;
 const BRACKETED_TRUNK_PREFIX =
   /(\p{Nd}[\s\p{Cf}).-]*)([(（]\s*[0０]\s*[)）])/gu;
-const INTERNATIONAL_PREFIX = /^(?:\+|00)/;
 // 0 in most countries; 1 in North America and 8 in Russia, before ten digits.
 const NATIONAL_PREFIX = /^(?:0|[18](?=\d{10}$))/;
 const PERCENT_ENCODED_ASCII = /%[2-7][\da-f]/gi;
 // A letter or a pause character ends a number. Japanese keyboards type ー for a hyphen.
 const NUMBER_CANDIDATE = /(?:\+[\s(]*)?\d(?:ー|[^\p{L},;:#+|&、])*/gu;
 // Each occurs both inside one number ("030/901820") and between two numbers.
-const AMBIGUOUS_SEPARATOR = /\/| - | {2,}/g;
+const AMBIGUOUS_SEPARATOR = /[/(]| - | {2,}/g;
 
 /** Returns the digits of `text`, in any script, as ASCII digits. */
 export function extractDigits(text: string): string {
@@ -41,7 +41,8 @@ export function maskTrunkPrefix(phone: string): string {
 
 /** Returns the length of the leading "+" or "00" of `phoneDigits`; 0 if it has none. */
 export function getInternationalPrefixLength(phoneDigits: string): number {
-  return INTERNATIONAL_PREFIX.exec(phoneDigits)?.[0].length ?? 0;
+  if (phoneDigits.startsWith('+')) return 1;
+  return phoneDigits.startsWith('00') ? 2 : 0;
 }
 
 export function removeNationalPrefix(phoneDigits: string): string {
@@ -52,15 +53,15 @@ function hasFullNumberLength(text: string): boolean {
   return extractDigits(text).length >= MIN_FULL_NUMBER_LENGTH;
 }
 
-function removeSecondNumber(candidate: string): string {
+function removeTextAfterNumber(candidate: string): string {
   for (const separator of candidate.matchAll(AMBIGUOUS_SEPARATOR)) {
     const leftText = candidate.slice(0, separator.index);
     const rightText = candidate.slice(separator.index);
-    const isAlternativeEnding =
-      separator[0] === '/' &&
-      extractDigits(leftText).length >= MIN_LENGTH_BEFORE_ALTERNATIVE;
+    const isNote =
+      NOTE_SEPARATORS.includes(separator[0]) &&
+      extractDigits(leftText).length >= MIN_LENGTH_BEFORE_NOTE;
     if (
-      isAlternativeEnding ||
+      isNote ||
       (hasFullNumberLength(leftText) && hasFullNumberLength(rightText))
     ) {
       return leftText;
@@ -78,7 +79,7 @@ export function getDialableNumber(phone: string): string | undefined {
   const candidates = foldText(decodedPhone).match(NUMBER_CANDIDATE);
   if (!candidates) return undefined;
   const candidate = candidates.find(hasFullNumberLength) ?? candidates[0];
-  return extractPhoneDigits(maskTrunkPrefix(removeSecondNumber(candidate)));
+  return extractPhoneDigits(maskTrunkPrefix(removeTextAfterNumber(candidate)));
 }
 
 function isInternationalFormOf(
