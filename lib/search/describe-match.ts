@@ -1,6 +1,6 @@
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
 
-import { extractDigits, extractPhoneDigits } from '@/lib/contacts/phone-number';
+import { extractDigits } from '@/lib/contacts/phone-number';
 import {
   foldText,
   normalizeSearchText,
@@ -12,10 +12,12 @@ import {
   type TextRange,
 } from '@/lib/search/phone-query';
 import {
+  createSearchKey,
   SEARCH_TEXT_FIELDS,
   type SearchField,
   type SearchFields,
 } from '@/lib/search/search-entries';
+import { TEXT_SEPARATOR } from '@/lib/search/text-corpus';
 
 /** In UTF-16 code units. Short enough that the match stays on a row's one line. */
 const MAX_LEADING_CONTEXT_LENGTH = 20;
@@ -65,18 +67,18 @@ function findPhoneRange(
 ): TextRange | undefined {
   const phoneQuery = parsePhoneQuery(normalizedQuery);
   if (!phoneQuery) return undefined;
-  for (const variant of getPhoneVariants(phone)) {
-    const phoneDigits = extractPhoneDigits(variant);
-    const range = findPhoneMatch(phoneDigits, phoneQuery);
-    if (!range) continue;
-    const plusLength = phoneDigits.startsWith('+') ? 1 : 0;
-    const digitRange = {
-      startIndex: range.startIndex - plusLength,
-      endIndex: range.endIndex - plusLength,
-    };
-    return getSourceRange(variant, digitRange, extractDigits);
-  }
-  return undefined;
+  const { phoneDigits } = createSearchKey({ phone });
+  const range = findPhoneMatch(phoneDigits, phoneQuery);
+  if (!range) return undefined;
+  // `phoneDigits` has one line for each variant of `phone`.
+  const precedingVariants = phoneDigits
+    .slice(0, range.startIndex)
+    .split(TEXT_SEPARATOR);
+  const variant =
+    getPhoneVariants(phone)[precedingVariants.length - 1] ?? phone;
+  const startIndex = extractDigits(precedingVariants.at(-1) ?? '').length;
+  const endIndex = startIndex + range.endIndex - range.startIndex;
+  return getSourceRange(variant, { startIndex, endIndex }, extractDigits);
 }
 
 function truncateLeadingContext(text: string): string {

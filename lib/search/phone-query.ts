@@ -23,6 +23,8 @@ export interface PhoneQuery {
   digitsAfterZeros: string;
   /** For an international query, the digits after each possible country code. */
   nationalNumbers: string[];
+  /** The suffix of `digits` that every matching phone contains. */
+  requiredDigits: string;
 }
 
 /** Returns undefined unless `normalizedQuery` is digits and phone punctuation only. */
@@ -34,16 +36,15 @@ export function parsePhoneQuery(
   const digits = extractDigits(number);
   if (digits === '') return undefined;
   const prefixLength = getInternationalPrefixLength(number);
-  return {
-    digits,
-    digitsAfterZeros: LEADING_ZEROS.test(number)
-      ? number.replace(LEADING_ZEROS, '')
-      : '',
-    nationalNumbers: Array.from(
-      { length: prefixLength > 0 ? MAX_COUNTRY_CODE_LENGTH : 0 },
-      (_value, index) => number.slice(prefixLength + index + 1),
-    ).filter(({ length }) => length >= MIN_FULL_NUMBER_LENGTH),
-  };
+  const digitsAfterZeros = LEADING_ZEROS.test(number)
+    ? number.replace(LEADING_ZEROS, '')
+    : '';
+  const nationalNumbers = Array.from(
+    { length: prefixLength > 0 ? MAX_COUNTRY_CODE_LENGTH : 0 },
+    (_value, index) => number.slice(prefixLength + index + 1),
+  ).filter(({ length }) => length >= MIN_FULL_NUMBER_LENGTH);
+  const requiredDigits = nationalNumbers.at(-1) ?? (digitsAfterZeros || digits);
+  return { digits, digitsAfterZeros, nationalNumbers, requiredDigits };
 }
 
 /** Returns `phone` without its bracketed trunk prefix and, if it has one, as typed. */

@@ -4,13 +4,17 @@ import {
   findPhoneMatch,
   getPhoneVariants,
   parsePhoneQuery,
+  type PhoneQuery,
 } from '@/lib/search/phone-query';
+import {
+  createTextCorpus,
+  findTextIndices,
+  TEXT_SEPARATOR,
+  type TextCorpus,
+} from '@/lib/search/text-corpus';
 
 /** In the order in which a match is reported. */
 export const SEARCH_TEXT_FIELDS = ['name', 'role', 'company', 'notes'] as const;
-
-// A normalized query never contains it, so no match spans two fields.
-const FIELD_SEPARATOR = '\n';
 
 export type SearchField = (typeof SEARCH_TEXT_FIELDS)[number] | 'phone';
 
@@ -22,14 +26,21 @@ export interface SearchKey {
   phoneDigits: string;
 }
 
+interface SearchCorpora {
+  text: TextCorpus;
+  phone: TextCorpus;
+}
+
+const corporaByEntries = new WeakMap<readonly SearchKey[], SearchCorpora>();
+
 export function createSearchKey(record: SearchFields): SearchKey {
   return {
     searchText: SEARCH_TEXT_FIELDS.map((field) =>
       normalizeSearchText(record[field] ?? ''),
-    ).join(FIELD_SEPARATOR),
+    ).join(TEXT_SEPARATOR),
     phoneDigits: getPhoneVariants(record.phone ?? '')
       .map(extractPhoneDigits)
-      .join(FIELD_SEPARATOR),
+      .join(TEXT_SEPARATOR),
   };
 }
 
@@ -43,18 +54,56 @@ export function areSearchFieldsEqual(
   );
 }
 
-/** Filters `entries` by `query` as typed. A blank query returns `entries` itself. */
+function getCorpora(entries: readonly SearchKey[]): SearchCorpora {
+  let corpora = corporaByEntries.get(entries);
+  if (!corpora) {
+    corpora = {
+      text: createTextCorpus(entries.map((entry) => entry.searchText)),
+      phone: createTextCorpus(entries.map((entry) => entry.phoneDigits)),
+    };
+    corporaByEntries.set(entries, corpora);
+  }
+  return corpora;
+}
+
+function findPhoneIndices(
+  entries: readonly SearchKey[],
+  query: PhoneQuery,
+): number[] {
+  const indices = findTextIndices(
+    getCorpora(entries).phone,
+    query.requiredDigits,
+  );
+  if (query.requiredDigits === query.digits) return indices;
+  return indices.filter((index) =>
+    findPhoneMatch(entries[index]?.phoneDigits ?? '', query),
+  );
+}
+
+function mergeIndices(left: number[], right: number[]): number[] {
+  if (left.length === 0) return right;
+  return [...new Set([...left, ...right])].sort(
+    (first, second) => first - second,
+  );
+}
+
+/**
+ * Filters `entries` by `query` as typed; a blank query returns `entries` itself. Work
+ * is cached for each `entries` array, so apply other filters to the result.
+ */
 export function searchEntries<T extends SearchKey>(
   entries: readonly T[],
   query: string,
 ): readonly T[] {
   const normalizedQuery = normalizeSearchText(query);
   if (normalizedQuery === '') return entries;
-  const phoneQuery = parsePhoneQuery(normalizedQuery);
-  return entries.filter(
-    (entry) =>
-      entry.searchText.includes(normalizedQuery) ||
-      (phoneQuery !== undefined &&
-        findPhoneMatch(entry.phoneDigits, phoneQuery) !== undefined),
+  const textIndices = findTextIndices(
+    getCorpora(entries).text,
+    normalizedQuery,
   );
+  const phoneQuery = parsePhoneQuery(normalizedQuery);
+  const indices = phoneQuery
+    ? mergeIndices(textIndices, findPhoneIndices(entries, phoneQuery))
+    : textIndices;
+  return indices.map((index) => entries[index] as T);
 }
