@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { getChunkKey } from '@/lib/storage/chunk-format';
 import {
   COLLECTIONS,
@@ -41,6 +43,8 @@ export class ChunkedCollection {
     chunks: readonly Chunk[],
   ): LoadedCollection<RecordTypes[Name]> & { collection: ChunkedCollection } {
     const { schema, getId } = COLLECTIONS[name];
+    // Uncompiled, validation takes most of the load time on an interpreter.
+    const compiledSchema = z.compile(schema);
     const collection = new ChunkedCollection(name);
     const { locationsById } = collection;
     const records: RecordTypes[Name][] = [];
@@ -49,7 +53,7 @@ export class ChunkedCollection {
     for (const chunk of chunks) {
       collection.chunks.push(chunk);
       chunk.slots.forEach((value, slotIndex) => {
-        const { data: record } = schema.safeParse(value);
+        const { data: record } = compiledSchema.safeParse(value);
         if (record === undefined || locationsById.has(getId(record))) {
           invalidRecordCount += 1;
         } else {
