@@ -10,6 +10,12 @@ import {
   ROLES,
   STREETS,
 } from '@/dev/sample-vocabulary';
+import {
+  CANVAS_HEIGHT,
+  CANVAS_WIDTH,
+  CARD_HEIGHT,
+  CARD_WIDTH,
+} from '@/lib/board/geometry';
 import type { Contact } from '@/lib/contacts/contact-schema';
 import { PAPER_COLOURS } from '@/lib/contacts/paper-colour';
 import type { AddressBookEntry } from '@/lib/import/address-book-entry';
@@ -17,8 +23,8 @@ import { TAPE_COLOURS, type Label } from '@/lib/labels/label-schema';
 import type { Memo } from '@/lib/memos/memo-schema';
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings-schema';
 
-const MAX_CARD_X = 2000 - 170;
-const MAX_CARD_Y = 3000 - 130;
+const MAX_CARD_X = CANVAS_WIDTH - CARD_WIDTH;
+const MAX_CARD_Y = CANVAS_HEIGHT - CARD_HEIGHT;
 const CONTACTS_PER_MEMO = 5;
 const FIRST_TIMESTAMP = Date.UTC(2025, 0, 1);
 const MINUTES_PER_YEAR = 365 * 24 * 60;

@@ -1,0 +1,91 @@
+import {
+  CARD_HEIGHT,
+  CARD_WIDTH,
+  clampCardPosition,
+  getCardCentre,
+  getDistance,
+  isCardInRectangle,
+  type Point,
+} from '@/lib/board/geometry';
+import { getGridPosition, GRID_CELL_COUNT } from '@/lib/board/grid-layout';
+
+const MAX_TILT_DEGREES = 6;
+const MAX_JITTER = 40;
+const CASCADE_STEP = 28;
+const MAX_CASCADE_STEP_COUNT = 20;
+
+type GetRandomNumber = () => number;
+
+function getRandomDeviation(
+  maximum: number,
+  getRandomNumber: GetRandomNumber,
+): number {
+  return (getRandomNumber() * 2 - 1) * maximum;
+}
+
+export function getRandomTilt(getRandomNumber: GetRandomNumber): number {
+  return Number(
+    getRandomDeviation(MAX_TILT_DEGREES, getRandomNumber).toFixed(1),
+  );
+}
+
+function centreCard(centre: Point): Point {
+  return clampCardPosition({
+    x: Math.round(centre.x - CARD_WIDTH / 2),
+    y: Math.round(centre.y - CARD_HEIGHT / 2),
+  });
+}
+
+export function getJitteredPosition(
+  centre: Point,
+  getRandomNumber: GetRandomNumber,
+): Point {
+  return centreCard({
+    x: centre.x + getRandomDeviation(MAX_JITTER, getRandomNumber),
+    y: centre.y + getRandomDeviation(MAX_JITTER, getRandomNumber),
+  });
+}
+
+/** Centres a card on `centre`, shifted diagonally until it hides none of `cards` exactly. */
+export function getCascadedPosition(
+  centre: Point,
+  cards: readonly Point[],
+): Point {
+  for (let step = 0; step < MAX_CASCADE_STEP_COUNT; step += 1) {
+    const shift = step * CASCADE_STEP;
+    const position = centreCard({ x: centre.x + shift, y: centre.y + shift });
+    if (
+      cards.every((card) => getDistance(card, position) >= CASCADE_STEP / 2)
+    ) {
+      return position;
+    }
+  }
+  return centreCard(centre);
+}
+
+/**
+ * Yields the grid cells that overlap none of `cards`, nearest to `centre` first,
+ * then the cells of each further grid layer in the same order.
+ */
+export function* generateFreeGridPositions(
+  centre: Point,
+  cards: readonly Point[],
+): Generator<Point, never> {
+  const getCellDistance = (index: number) =>
+    getDistance(getCardCentre(getGridPosition(index)), centre);
+  const cellIndexes = Array.from(
+    { length: GRID_CELL_COUNT },
+    (_, index) => index,
+  ).sort((left, right) => getCellDistance(left) - getCellDistance(right));
+
+  for (const index of cellIndexes) {
+    const position = getGridPosition(index);
+    const cell = { ...position, width: CARD_WIDTH, height: CARD_HEIGHT };
+    if (!cards.some((card) => isCardInRectangle(card, cell))) yield position;
+  }
+  for (let layer = 1; ; layer += 1) {
+    for (const index of cellIndexes) {
+      yield getGridPosition(layer * GRID_CELL_COUNT + index);
+    }
+  }
+}
