@@ -1,0 +1,132 @@
+import { getRandomTilt } from '@/lib/board/card-placement';
+import {
+  clampCardPosition,
+  isCardInRectangle,
+  type Point,
+} from '@/lib/board/geometry';
+import { getGridPosition, getGridViewport } from '@/lib/board/grid-layout';
+import { getVisibleRectangle } from '@/lib/board/viewport';
+import type { Contact } from '@/lib/contacts/contact-schema';
+import { createNameComparator } from '@/lib/contacts/name-order';
+import { patchContacts } from '@/lib/state/actions/contact-actions';
+import {
+  centreViewportOnCard,
+  convertViewportToSettings,
+} from '@/lib/state/actions/viewport-actions';
+import type { Application } from '@/lib/state/application';
+import { hasDiffs } from '@/lib/state/commit';
+import {
+  selectContactsByIds,
+  selectPinnedContacts,
+  selectViewport,
+} from '@/lib/state/selectors';
+import { showNotice } from '@/lib/state/toasts';
+import { commitUndoableChanges, revertUndoEntry } from '@/lib/state/undo';
+
+/** Moves the card to `position`, clamped to the canvas, above all other cards. */
+export function moveCard(
+  app: Application,
+  contactId: string,
+  position: Point,
+): void {
+  const state = app.state.getState();
+  const maxZ = state.settings.maxZ + 1;
+  const put = patchContacts(
+    app,
+    selectContactsByIds(state, [contactId]),
+    () => ({
+      ...clampCardPosition({
+        x: Math.round(position.x),
+        y: Math.round(position.y),
+      }),
+      z: maxZ,
+    }),
+  );
+  commitUndoableChanges(
+    app,
+    { contacts: { put }, settings: { maxZ } },
+    { isBoardAction: true },
+  );
+}
+
+export function resetCardTilt(app: Application, contactId: string): void {
+  const put = patchContacts(
+    app,
+    selectContactsByIds(app.state.getState(), [contactId]),
+    () => ({ tilt: 0 }),
+  );
+  commitUndoableChanges(app, { contacts: { put } }, { isBoardAction: true });
+}
+
+export function randomizeCardTilts(app: Application): void {
+  const put = patchContacts(
+    app,
+    selectPinnedContacts(app.state.getState()),
+    () => ({
+      tilt: getRandomTilt(app.services.getRandomNumber),
+    }),
+  );
+  commitUndoableChanges(app, { contacts: { put } }, { isBoardAction: true });
+}
+
+export function arrangeCardsInGrid(app: Application): void {
+  const state = app.state.getState();
+  const cards = [...selectPinnedContacts(state)].sort(
+    createNameComparator(app.services.locale),
+  );
+  if (cards.length === 0) return;
+
+  const put = patchContacts(app, cards, (_, index) => ({
+    ...getGridPosition(index),
+    tilt: 0,
+    z: index + 1,
+  }));
+  const viewport = selectViewport(state);
+  const settings = {
+    ...convertViewportToSettings(
+      getGridViewport(cards.length, viewport.scale, state.viewportSize),
+    ),
+    maxZ: Math.max(state.settings.maxZ, cards.length),
+  };
+  commitUndoableChanges(
+    app,
+    { contacts: { put }, settings },
+    {
+      message: 'Board tidied',
+      isBoardAction: true,
+      settings: convertViewportToSettings(viewport),
+    },
+  );
+}
+
+/** Moves the viewport to the first of `cards` unless one of them is in view. */
+function revealCards(app: Application, cards: readonly Contact[]): void {
+  const state = app.state.getState();
+  const visibleRectangle = getVisibleRectangle(
+    selectViewport(state),
+    state.viewportSize,
+  );
+  const [firstCard] = cards;
+  if (
+    firstCard &&
+    !cards.some((card) => isCardInRectangle(card, visibleRectangle))
+  ) {
+    centreViewportOnCard(app, firstCard);
+  }
+}
+
+/** Reverts the latest board action that still has an effect, and brings it into view. */
+export function undoLastBoardAction(app: Application): void {
+  for (const entry of [...app.state.getState().undoHistory].reverse()) {
+    const diffs = revertUndoEntry(app, entry);
+    if (!diffs) return;
+    if (hasDiffs(diffs)) {
+      revealCards(
+        app,
+        diffs.contacts.flatMap(({ after }) => (after?.pinned ? [after] : [])),
+      );
+      return;
+    }
+  }
+  showNotice(app, 'Nothing left to undo');
+}

@@ -1,0 +1,90 @@
+import { clampCardPosition } from '@/lib/board/geometry';
+import type { Contact } from '@/lib/contacts/contact-schema';
+import { DEFAULT_SETTINGS } from '@/lib/settings/settings-schema';
+import { EMPTY_DATA } from '@/lib/state/app-state';
+import type { Application } from '@/lib/state/application';
+import {
+  applyChanges,
+  getReferenceRepairs,
+  isChangedByPatch,
+} from '@/lib/state/record-changes';
+import { showToast } from '@/lib/state/toasts';
+import { UnsupportedFormatError } from '@/lib/storage/storage-errors';
+import type { Store } from '@/lib/storage/store';
+import { formatCount } from '@/lib/text/format-count';
+
+function clampContactPosition(contact: Contact): Contact {
+  const position = clampCardPosition(contact);
+  return isChangedByPatch(contact, position)
+    ? { ...contact, ...position }
+    : contact;
+}
+
+async function readData(store: Store) {
+  const collections = await Promise.all([
+    store.getAll('contacts'),
+    store.getAll('labels'),
+    store.getAll('contactLabels'),
+    store.getAll('memos'),
+    store.getAll('settings'),
+  ]);
+  const [contacts, labels, contactLabels, memos, storedSettings] = collections;
+  const records = applyChanges(EMPTY_DATA, {
+    contacts: { put: contacts.records.map(clampContactPosition) },
+    labels: { put: labels.records },
+    contactLabels: { put: contactLabels.records },
+    memos: { put: memos.records },
+  });
+  const settings = storedSettings.records[0] ?? DEFAULT_SETTINGS;
+  const maxZ = contacts.records.reduce(
+    (maximum, { z }) => Math.max(maximum, z),
+    settings.maxZ,
+  );
+  return {
+    ...applyChanges(records, getReferenceRepairs(records)),
+    settings: { ...settings, maxZ },
+    invalidRecordCount: collections.reduce(
+      (sum, { invalidRecordCount }) => sum + invalidRecordCount,
+      0,
+    ),
+  };
+}
+
+export function formatInvalidRecordNotice(invalidRecordCount: number): string {
+  return `${formatCount(invalidRecordCount, 'saved item')} couldn't be read. Nothing was deleted.`;
+}
+
+/** Loads the stored data. Repairs apply in memory only: a load never writes. */
+export async function loadData(app: Application): Promise<void> {
+  app.state.setState({ loadStatus: 'loading' });
+  try {
+    const data = await readData(app.services.store);
+    app.state.setState({ ...data, loadStatus: 'ready' });
+    if (data.invalidRecordCount > 0) {
+      showToast(app, {
+        kind: 'invalid-records',
+        message: formatInvalidRecordNotice(data.invalidRecordCount),
+      });
+    }
+  } catch (error) {
+    app.state.setState({
+      loadStatus:
+        error instanceof UnsupportedFormatError
+          ? 'unsupported-format'
+          : 'failed',
+    });
+  }
+}
+
+export async function eraseAllData(app: Application): Promise<void> {
+  app.writeQueue.enqueueClear();
+  app.state.setState(EMPTY_DATA);
+  await app.writeQueue.flush();
+}
+
+export function refreshToday(app: Application): void {
+  const today = app.services.getCurrentDate();
+  if (today.toDateString() !== app.state.getState().today.toDateString()) {
+    app.state.setState({ today });
+  }
+}

@@ -1,0 +1,141 @@
+import { clampViewport, type Viewport } from '@/lib/board/viewport';
+import type { Contact } from '@/lib/contacts/contact-schema';
+import type { Label } from '@/lib/labels/label-schema';
+import type { Memo } from '@/lib/memos/memo-schema';
+import type { AppState } from '@/lib/state/app-state';
+import type { RecordCollectionName, Records } from '@/lib/state/record-changes';
+
+const EMPTY_LIST: readonly never[] = [];
+
+/** Creates a selector that runs `derive` once for each version of a collection. */
+function createCollectionSelector<
+  Name extends RecordCollectionName,
+  Result extends object,
+>(
+  name: Name,
+  derive: (collection: Records[Name]) => Result,
+): (records: Records) => Result {
+  const results = new WeakMap<object, Result>();
+  return (records) => {
+    const result = results.get(records[name]) ?? derive(records[name]);
+    results.set(records[name], result);
+    return result;
+  };
+}
+
+function groupValues<Item, Value>(
+  items: Iterable<Item>,
+  getEntry: (item: Item) => [key: string | undefined, value: Value],
+): ReadonlyMap<string | undefined, readonly Value[]> {
+  const groups = new Map<string | undefined, Value[]>();
+  for (const item of items) {
+    const [key, value] = getEntry(item);
+    const group = groups.get(key);
+    if (group) group.push(value);
+    else groups.set(key, [value]);
+  }
+  return groups;
+}
+
+/** Sorts `memos` in place, latest first. ISO timestamps sort as plain strings. */
+function sortMemosDescending(
+  memos: Memo[],
+  field: 'createdAt' | 'doneAt',
+): Memo[] {
+  return memos.reverse().sort((left, right) => {
+    const [leftTime = '', rightTime = ''] = [left[field], right[field]];
+    return Number(rightTime > leftTime) - Number(rightTime < leftTime);
+  });
+}
+
+export const selectPinnedContacts = createCollectionSelector(
+  'contacts',
+  (contacts): readonly Contact[] =>
+    [...contacts.values()].filter((contact) => contact.pinned),
+);
+
+export const selectSortedLabels = createCollectionSelector(
+  'labels',
+  (labels): readonly Label[] =>
+    [...labels.values()].sort((left, right) => left.order - right.order),
+);
+
+export const selectOpenMemos = createCollectionSelector(
+  'memos',
+  (memos): readonly Memo[] =>
+    sortMemosDescending(
+      [...memos.values()].filter((memo) => !memo.done),
+      'createdAt',
+    ),
+);
+
+export const selectDoneMemos = createCollectionSelector(
+  'memos',
+  (memos): readonly Memo[] =>
+    sortMemosDescending(
+      [...memos.values()].filter((memo) => memo.done),
+      'doneAt',
+    ),
+);
+
+const selectMemosByContactId = createCollectionSelector('memos', (memos) =>
+  groupValues(memos.values(), (memo) => [memo.contactId, memo]),
+);
+
+const selectLabelIdsByContactId = createCollectionSelector(
+  'contactLabels',
+  (links) =>
+    groupValues(links.values(), (link) => [link.contactId, link.labelId]),
+);
+
+const selectContactIdsByLabelId = createCollectionSelector(
+  'contactLabels',
+  (links) =>
+    groupValues(links.values(), (link) => [link.labelId, link.contactId]),
+);
+
+export function selectContactMemos(
+  records: Records,
+  contactId: string,
+): readonly Memo[] {
+  return selectMemosByContactId(records).get(contactId) ?? EMPTY_LIST;
+}
+
+/** Returns a new array on each call, in the order of the Labels tab. */
+export function selectContactLabels(
+  records: Records,
+  contactId: string,
+): Label[] {
+  const labelIds = selectLabelIdsByContactId(records).get(contactId);
+  return labelIds
+    ? selectSortedLabels(records).filter(({ id }) => labelIds.includes(id))
+    : [];
+}
+
+export function selectLabelContactIds(
+  records: Records,
+  labelId: string,
+): readonly string[] {
+  return selectContactIdsByLabelId(records).get(labelId) ?? EMPTY_LIST;
+}
+
+/** Returns the contacts that exist among `ids`, in the order of `ids`. */
+export function selectContactsByIds(
+  records: Records,
+  ids: readonly string[],
+): Contact[] {
+  return ids
+    .map((id) => records.contacts.get(id))
+    .filter((contact) => contact !== undefined);
+}
+
+export function selectViewport({ settings, viewportSize }: AppState): Viewport {
+  return clampViewport(
+    {
+      scale: settings.boardScale,
+      offsetX: settings.boardOffsetX,
+      offsetY: settings.boardOffsetY,
+    },
+    viewportSize,
+  );
+}
