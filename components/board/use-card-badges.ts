@@ -1,0 +1,49 @@
+import { useShallow } from 'zustand/react/shallow';
+
+import { getContactSubtitle } from '@/lib/contacts/contact-details';
+import type { Contact } from '@/lib/contacts/contact-schema';
+import { getNextBirthday } from '@/lib/contacts/next-birthday';
+import type { Label } from '@/lib/labels/label-schema';
+import { useAppState } from '@/lib/state/application-context';
+import { selectContactLabels, selectContactMemos } from '@/lib/state/selectors';
+import { formatCount } from '@/lib/text/format-count';
+
+const UPCOMING_BIRTHDAY_DAY_COUNT = 7;
+
+export interface CardBadges {
+  labels: readonly Label[];
+  openMemoCount: number;
+  hasUpcomingBirthday: boolean;
+}
+
+export function useCardBadges(contact: Contact): CardBadges {
+  const labels = useAppState(
+    useShallow((state) => selectContactLabels(state, contact.id)),
+  );
+  const openMemoCount = useAppState(
+    (state) =>
+      selectContactMemos(state, contact.id).filter((memo) => !memo.done).length,
+  );
+  const today = useAppState((state) => state.today);
+  const nextBirthday = getNextBirthday(contact, today);
+  const hasUpcomingBirthday =
+    nextBirthday !== undefined &&
+    nextBirthday.daysUntil <= UPCOMING_BIRTHDAY_DAY_COUNT;
+  return { labels, openMemoCount, hasUpcomingBirthday };
+}
+
+/** Returns a card's accessible name, which starts with the person's name. */
+export function describeCard(
+  contact: Contact,
+  { labels, openMemoCount, hasUpcomingBirthday }: CardBadges,
+): string {
+  return [
+    contact.name,
+    getContactSubtitle(contact),
+    ...labels.map((label) => label.name),
+    openMemoCount > 0 && formatCount(openMemoCount, 'open memo'),
+    hasUpcomingBirthday && 'birthday soon',
+  ]
+    .filter(Boolean)
+    .join(', ');
+}

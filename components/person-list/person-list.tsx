@@ -1,0 +1,67 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { NoSearchResults } from '@/components/person-list/no-search-results';
+import type { SearchQuery } from '@/components/person-list/use-search-query';
+import { KEYBOARD_SCROLL_PROPS } from '@/components/ui/keyboard-scroll-props';
+import { SearchField } from '@/components/ui/search-field';
+import type { DirectoryEntry } from '@/lib/contacts/contact-directory';
+import { searchEntries } from '@/lib/search/search-entries';
+import { formatPersonCount } from '@/lib/text/format-count';
+import { SCREEN_MARGIN } from '@/lib/theme/metrics';
+import { createThemedStyles } from '@/lib/theme/theme';
+
+interface PersonListProps {
+  /** Everyone who can be listed, before the search. */
+  entries: readonly DirectoryEntry[];
+  search: SearchQuery;
+  /** Returns the `PersonRow` of the entry with `id`. */
+  renderRow: (id: string) => ReactElement | null;
+}
+
+/** A search field above a virtualized list of people to choose from. */
+export function PersonList({ entries, search, renderRow }: PersonListProps) {
+  const styles = useStyles();
+  const results = searchEntries(entries, search.query);
+  return (
+    <View style={styles.container}>
+      <SearchField
+        placeholder={`Search ${formatPersonCount(entries.length)}`}
+        value={search.text}
+        onChangeText={search.setText}
+      />
+      {results.length === 0 ? (
+        <NoSearchResults query={search.query} />
+      ) : (
+        <View style={styles.panel}>
+          <FlashList
+            // A new query starts at the top of its results.
+            key={search.query}
+            data={results}
+            keyExtractor={(entry) => entry.id}
+            renderItem={({ item }) => renderRow(item.id)}
+            {...KEYBOARD_SCROLL_PROPS}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colours) => ({
+  container: {
+    flex: 1,
+    gap: 12,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: 12,
+  },
+  panel: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: 16,
+    borderWidth: 1,
+    borderColor: colours.border,
+    backgroundColor: colours.surface,
+  },
+}));

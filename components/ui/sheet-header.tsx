@@ -1,0 +1,46 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { useNavigator } from '@/components/ui/use-navigator';
+import { SCREEN_MARGIN } from '@/lib/theme/metrics';
+import { MAX_COMPACT_FONT_SCALE } from '@/lib/theme/typography';
+
+interface SheetHeaderProps {
+  title: string;
+  /** Buttons, at the trailing edge. */
+  children?: ReactNode;
+}
+
+export function SheetHeader({ title, children }: SheetHeaderProps) {
+  const { closeScreen } = useNavigator();
+  return (
+    <View style={styles.header}>
+      <IconButton label="Close" icon={X} onPress={closeScreen} />
+      <Text
+        role="heading"
+        variant="cardName"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 18,
+    paddingBottom: 12,
+  },
+  title: { flex: 1 },
+});
