@@ -1,0 +1,48 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState, useColorScheme } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { Services } from '@/lib/device/services';
+import { loadData, refreshToday } from '@/lib/state/actions/data-actions';
+import { createApplication } from '@/lib/state/application';
+import { ApplicationContext } from '@/lib/state/application-context';
+import { ColorSchemeContext } from '@/lib/theme/theme';
+
+interface ApplicationProviderProps {
+  services: Services;
+  children: ReactNode;
+}
+
+/** Creates the application, loads its data and provides it with the colour scheme. */
+export function ApplicationProvider({
+  services,
+  children,
+}: ApplicationProviderProps) {
+  const [app] = useState(() => createApplication(services));
+  const appearance = useStore(app.state, (state) => state.settings.appearance);
+  const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+
+  useEffect(() => {
+    void loadData(app);
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status === 'active') refreshToday(app);
+      else void app.writeQueue.flush();
+    });
+    return () => subscription.remove();
+  }, [app]);
+
+  useEffect(
+    () => app.services.setSystemAppearance(appearance),
+    [app, appearance],
+  );
+
+  return (
+    <ApplicationContext value={app}>
+      <ColorSchemeContext
+        value={appearance === 'system' ? systemColorScheme : appearance}
+      >
+        {children}
+      </ColorSchemeContext>
+    </ApplicationContext>
+  );
+}
