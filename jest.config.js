@@ -4,6 +4,12 @@ function createProject(platform, testDirectories) {
   const { watchPlugins, ...preset } = require(
     `jest-expo/${platform}/jest-preset`,
   );
+  const [transformer, { caller, ...options }] = preset.transform[BABEL_PATTERN];
+  // Components are compiled as in a release build, with React Compiler.
+  const babelTransform = [
+    transformer,
+    { ...options, caller: { ...caller, supportsReactCompiler: true } },
+  ];
   return {
     ...preset,
     roots: testDirectories.map((directory) => `<rootDir>/test/${directory}`),
@@ -15,7 +21,8 @@ function createProject(platform, testDirectories) {
     // lucide-react-native ships ES modules with the .mjs extension.
     transform: {
       ...preset.transform,
-      '\\.mjs$': preset.transform[BABEL_PATTERN],
+      [BABEL_PATTERN]: babelTransform,
+      '\\.mjs$': babelTransform,
     },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', '(?!(lucide-react-native|@shopify/flash-list|'),

@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+
+import { UnsupportedFormatError } from '@/lib/storage/storage-errors';
+import { createMemoryStore } from '@/test/support/memory-store';
+import { buildPinnedContact } from '@/test/support/record-factories';
+import { press, renderApp } from '@/test/support/render-app';
+
+async function renderWithFailedRead(error?: Error) {
+  const store = createMemoryStore({ contacts: [buildPinnedContact()] });
+  store.failNextRead(error);
+  return renderApp({ store });
+}
+
+describe('a failed load', () => {
+  it('shows an error screen instead of an empty app', async () => {
+    await renderWithFailedRead();
+    expect(
+      screen.getByRole('heading', { name: "Couldn't open your cards" }),
+    ).toBeVisible();
+    expect(screen.queryByRole('tab')).toBeNull();
+  });
+
+  it('writes nothing, also when the app leaves the foreground', async () => {
+    const { store, setAppState } = await renderWithFailedRead();
+    await setAppState('background');
+    expect(store.writeLog).toEqual([]);
+  });
+
+  it('opens the app when Try again succeeds', async () => {
+    await renderWithFailedRead();
+    await press('button', 'Try again');
+    expect(
+      screen.getByRole('tab', { name: 'Board', selected: true }),
+    ).toBeVisible();
+  });
+
+  it('asks for an update when the stored format is newer', async () => {
+    await renderWithFailedRead(new UnsupportedFormatError('format version 2'));
+    expect(
+      screen.getByRole('heading', { name: 'Update Pinfolk to continue' }),
+    ).toBeVisible();
+  });
+});
+
+describe('navigation', () => {
+  it('selects the tab that is pressed', async () => {
+    await renderApp();
+    await press('tab', 'Labels');
+    expect(
+      screen.getByRole('tab', { name: 'Labels', selected: true }),
+    ).toBeVisible();
+  });
+
+  it('leads from an unknown link to the Board', async () => {
+    const { getPathname } = await renderApp({ url: '/unknown' });
+    await press('button', 'Go to the board');
+    expect(getPathname()).toBe('/');
+  });
+});
