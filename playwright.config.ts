@@ -13,6 +13,7 @@ export default defineConfig({
   use: {
     baseURL: `http://localhost:${port}`,
     viewport: { width: 390, height: 844 },
+    actionTimeout: 15_000,
     hasTouch: true,
     isMobile: true,
     locale: 'en-GB',

@@ -1,0 +1,3 @@
+import type { ScreenState } from '@/test/e2e/states/screen-state';
+
+export const IMPORT_STATES: ScreenState[] = [];
