@@ -1,0 +1,52 @@
+import type { Contact } from '@/lib/contacts/contact-schema';
+import type { ImportCandidate } from '@/lib/import/import-candidate';
+import { createImportedContactFinder } from '@/lib/import/match-contacts';
+import { formatNumber, formatPersonCount } from '@/lib/text/format-count';
+
+/** What to do with a candidate that was imported before. */
+export type ReimportPolicy = 'skip' | 'update';
+
+export interface ImportStep {
+  candidate: ImportCandidate;
+  /** The contact that was imported from `candidate` before, if there is one. */
+  contact: Contact | undefined;
+}
+
+export interface ImportCounts {
+  createdCount: number;
+  updatedCount: number;
+  unchangedCount: number;
+  skippedCount: number;
+}
+
+/** Returns one step for each distinct id among `candidates`. */
+export function planImport(
+  candidates: readonly ImportCandidate[],
+  contacts: Iterable<Contact>,
+): ImportStep[] {
+  const findImportedContact = createImportedContactFinder(contacts);
+  const candidatesById = new Map(
+    candidates.map((candidate) => [candidate.id, candidate]),
+  );
+  return Array.from(candidatesById.values(), (candidate) => ({
+    candidate,
+    contact: findImportedContact(candidate),
+  }));
+}
+
+/** Returns a summary such as "3 people imported, 1 updated". */
+export function formatImportCounts(counts: ImportCounts): string {
+  const outcomes = [
+    { count: counts.createdCount, text: 'imported' },
+    { count: counts.updatedCount, text: 'updated' },
+    { count: counts.unchangedCount, text: 'already up to date' },
+    { count: counts.skippedCount, text: 'skipped' },
+  ];
+  return outcomes
+    .filter(({ count }) => count > 0)
+    .map(({ count, text }, index) => {
+      const format = index === 0 ? formatPersonCount : formatNumber;
+      return `${format(count)} ${text}`;
+    })
+    .join(', ');
+}
