@@ -20,3 +20,10 @@ export const BROWSER_SERVICES: Partial<Services> = {
       appearance === 'system' ? 'light dark' : appearance;
   },
 };
+
+/** On a phone, a multiline input grows with its text. A textarea needs this rule. */
+export function addBrowserStyles(): void {
+  const style = document.createElement('style');
+  style.textContent = 'textarea { field-sizing: content; }';
+  document.head.append(style);
+}

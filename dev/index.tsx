@@ -5,7 +5,7 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
 import { AppRoot } from '@/components/shell/app-root';
-import { BROWSER_SERVICES } from '@/dev/browser-services';
+import { addBrowserStyles, BROWSER_SERVICES } from '@/dev/browser-services';
 import { createFakeAddressBook } from '@/dev/fake-address-book';
 import { applyScenario } from '@/dev/scenarios';
 import { createNativeServices } from '@/lib/device/native-services';
@@ -16,6 +16,8 @@ const parameters = new URLSearchParams(
     ? window.location.search
     : { scenario: process.env.EXPO_PUBLIC_SCENARIO ?? '' },
 );
+
+if (isBrowser) addBrowserStyles();
 
 const services = applyScenario(parameters, {
   ...createNativeServices(),
