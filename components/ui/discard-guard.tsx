@@ -15,13 +15,20 @@ interface DiscardGuardProps {
    * `closeScreen` call in that handler would run before the guard is released.
    */
   shouldClose: boolean;
+  title?: string;
+  message?: string;
 }
 
 /**
  * Asks before Close, Back or a swipe removes a screen that has unsaved changes.
  * Render it inside the screen's `SheetScreen`.
  */
-export function DiscardGuard({ hasChanges, shouldClose }: DiscardGuardProps) {
+export function DiscardGuard({
+  hasChanges,
+  shouldClose,
+  title = 'Discard changes?',
+  message = "What you changed here hasn't been saved.",
+}: DiscardGuardProps) {
   const navigation = useNavigation();
   const { closeScreen } = useNavigator();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
@@ -38,8 +45,8 @@ export function DiscardGuard({ hasChanges, shouldClose }: DiscardGuardProps) {
   if (!blockedAction) return null;
   return (
     <ConfirmDialog
-      title="Discard changes?"
-      message="What you changed here hasn't been saved."
+      title={title}
+      message={message}
       confirmTitle="Discard"
       cancelTitle="Keep editing"
       onConfirm={() => {
