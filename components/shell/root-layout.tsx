@@ -24,6 +24,10 @@ function RouteStack() {
       }}
     >
       <Stack.Screen name="(tabs)" options={{ presentation: 'card' }} />
+      <Stack.Screen
+        name="label/[id]/index"
+        options={{ presentation: 'fullScreenModal' }}
+      />
     </Stack>
   );
 }

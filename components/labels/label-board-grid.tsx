@@ -1,0 +1,71 @@
+import { FlashList } from '@shopify/flash-list';
+import { useWindowDimensions } from 'react-native';
+import { useThrottledCallback } from 'use-debounce';
+
+import {
+  BUTTON_OVERHANG,
+  LabelBoardCard,
+} from '@/components/labels/label-board-card';
+import { FRAME_WIDTH } from '@/components/ui/framed-screen';
+import { CARD_GAP, getLabelBoardLayout } from '@/lib/labels/label-board-layout';
+import type { Label } from '@/lib/labels/label-schema';
+import { removeContactFromLabel } from '@/lib/state/actions/label-actions';
+import { useApplication, useAppState } from '@/lib/state/application-context';
+import { selectLabelContactIds } from '@/lib/state/selectors';
+import { useDirectoryEntries } from '@/lib/state/use-directory';
+
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
+interface LabelBoardGridProps {
+  label: Label;
+  /** The height at the bottom that the last row must be able to scroll clear of. */
+  bottomInset: number;
+}
+
+/** The cards of a label's people, in A–Z rows. */
+export function LabelBoardGrid({ label, bottomInset }: LabelBoardGridProps) {
+  const app = useApplication();
+  const window = useWindowDimensions();
+  const layout = getLabelBoardLayout(window.width - 2 * FRAME_WIDTH);
+  const contacts = useAppState((state) => state.contacts);
+  const contactIds = new Set(
+    useAppState((state) => selectLabelContactIds(state, label.id)),
+  );
+  const entries = useDirectoryEntries().filter(({ id }) => contactIds.has(id));
+
+  // The next card moves under the finger, where a double tap would remove it too.
+  const removeContact = useThrottledCallback(
+    (contactId: string) =>
+      removeContactFromLabel(app, contactId, label.id, { hasToast: true }),
+    DOUBLE_TAP_INTERVAL_MS,
+    { trailing: false },
+  );
+
+  return (
+    <FlashList
+      data={entries}
+      numColumns={layout.columnCount}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => {
+        const contact = contacts.get(item.id);
+        if (!contact) return null;
+        return (
+          <LabelBoardCard
+            contact={contact}
+            label={label}
+            layout={layout}
+            onRemove={removeContact}
+          />
+        );
+      }}
+      // Otherwise a card that is added to the first row starts above the screen.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{
+        paddingTop: 16,
+        paddingBottom: bottomInset,
+        paddingLeft: layout.margin - (CARD_GAP - BUTTON_OVERHANG),
+        paddingRight: layout.margin - BUTTON_OVERHANG,
+      }}
+    />
+  );
+}

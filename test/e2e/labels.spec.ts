@@ -1,0 +1,124 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from '@/test/e2e/support/fixtures';
+import { getCentre } from '@/test/e2e/support/touch-driver';
+import { buildLabel } from '@/test/support/record-factories';
+
+const ROW_HEIGHT = 84;
+
+function buildLabels(count: number) {
+  return Array.from({ length: count }, (_, order) =>
+    buildLabel({ name: `Label ${order + 1}`, order }),
+  );
+}
+
+function getStrips(page: Page) {
+  return page.getByRole('button', { name: /^Label \d+, / });
+}
+
+function getHandleCentre(page: Page, index: number) {
+  return getCentre(page.getByTestId('label-drag-handle').nth(index));
+}
+
+test.describe('the label list', () => {
+  test('keeps a dragged order after a restart', async ({
+    page,
+    app,
+    touch,
+  }) => {
+    await app.launch({ path: '/labels', records: { labels: buildLabels(3) } });
+    const expectedOrder = [/Label 2/, /Label 3/, /Label 1/];
+    await touch.drag(
+      await getHandleCentre(page, 0),
+      await getHandleCentre(page, 2),
+    );
+    await expect(getStrips(page)).toHaveText(expectedOrder);
+    await app.restart();
+    await expect(getStrips(page)).toHaveText(expectedOrder);
+  });
+
+  test('reorders by drag in a list that scrolls', async ({
+    page,
+    app,
+    touch,
+  }) => {
+    await app.launch({
+      path: '/labels',
+      records: { labels: buildLabels(200) },
+    });
+    await touch.drag(
+      await getHandleCentre(page, 1),
+      await getHandleCentre(page, 4),
+    );
+    await expect(getStrips(page).nth(4)).toHaveText(/Label 2/);
+  });
+
+  test('scrolls by a swipe on a strip', async ({ page, app, touch }) => {
+    await app.launch({
+      path: '/labels',
+      records: { labels: buildLabels(200) },
+    });
+    const { x, y } = await getCentre(getStrips(page).nth(5));
+    await touch.drag({ x, y }, { x, y: y - 4 * ROW_HEIGHT });
+    await expect(getStrips(page).first()).not.toBeInViewport();
+  });
+
+  test('mounts only part of 200 labels', async ({ page, app }) => {
+    await app.launch({
+      path: '/labels',
+      records: { labels: buildLabels(200) },
+    });
+    await expect(getStrips(page).nth(12)).toBeAttached();
+    expect(await getStrips(page).count()).toBeLessThan(60);
+  });
+});
+
+test.describe('the label editor', () => {
+  test('creates one label on a double tap', async ({ page, app }) => {
+    await app.launch({ path: '/labels' });
+    await app.tapButton('New label');
+    await page.getByLabel('Label name').fill('Book club');
+    await page.getByRole('button', { name: 'Save' }).dblclick();
+    await expect(
+      page.getByRole('button', { name: /^Book club/ }),
+    ).toBeVisible();
+    expect(await app.getStoredRecords('labels')).toHaveLength(1);
+  });
+
+  test('shows the name, its error and Save in the space above a small keyboard', async ({
+    page,
+    app,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 568 - 260 });
+    await app.launch({ path: '/label/new' });
+    await app.tapButton('Save');
+    await expect(page.getByLabel('Label name')).toBeInViewport({ ratio: 1 });
+    await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+  });
+});
+
+test.describe('the label board', () => {
+  test('has two columns at 320 points', async ({ page, app }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.launch({ path: '/label/work', scenario: 'sample' });
+    const buttons = page.getByRole('button', { name: /^Take / });
+    await expect(buttons.nth(1)).toBeInViewport({ ratio: 1 });
+    expect((await getCentre(buttons.nth(1))).y).toBe(
+      (await getCentre(buttons.first())).y,
+    );
+  });
+
+  test('mounts only the nearby cards among 10,000 contacts', async ({
+    page,
+    app,
+  }) => {
+    await app.launch({ path: '/labels', scenario: 'large' });
+    await page
+      .getByRole('button', { name: /, [\d,]+ people$/ })
+      .first()
+      .tap();
+    const buttons = page.getByRole('button', { name: /^Take / });
+    await expect(buttons.first()).toBeVisible();
+    expect(await buttons.count()).toBeLessThan(40);
+  });
+});
