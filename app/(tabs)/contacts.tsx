@@ -1,10 +1,1 @@
-import { ScreenHeader } from '@/components/ui/screen-header';
-import { TabScreen } from '@/components/ui/tab-screen';
-
-export default function IndexRoute() {
-  return (
-    <TabScreen>
-      <ScreenHeader title="Index" />
-    </TabScreen>
-  );
-}
+export { ContactIndexScreen as default } from '@/components/contact-index/contact-index-screen';

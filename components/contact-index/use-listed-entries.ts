@@ -1,0 +1,51 @@
+import { useShallow } from 'zustand/react/shallow';
+
+import {
+  createBirthdayEntries,
+  getDaysUntilBirthdays,
+} from '@/lib/contacts/birthday-list';
+import type { DirectoryEntry } from '@/lib/contacts/contact-directory';
+import { searchEntries } from '@/lib/search/search-entries';
+import { useAppState } from '@/lib/state/application-context';
+import { selectPinnedContacts } from '@/lib/state/selectors';
+
+export interface IndexFilters {
+  isUnpinnedOnly: boolean;
+  isBirthdaysOnly: boolean;
+}
+
+export type ListedEntry = Pick<DirectoryEntry, 'id' | 'section'>;
+
+/**
+ * Applies `query` and `filters` to `entries`. The selectors hold no card position, so
+ * the result keeps its identity when a card moves.
+ */
+export function useListedEntries(
+  entries: readonly DirectoryEntry[],
+  query: string,
+  { isUnpinnedOnly, isBirthdaysOnly }: IndexFilters,
+): readonly ListedEntry[] {
+  const today = useAppState((state) => state.today);
+  const excludedIds = useAppState(
+    useShallow((state) =>
+      isUnpinnedOnly
+        ? new Set(selectPinnedContacts(state).map(({ id }) => id))
+        : undefined,
+    ),
+  );
+  const daysUntilById = useAppState(
+    useShallow((state) =>
+      isBirthdaysOnly
+        ? getDaysUntilBirthdays(state.contacts.values(), state.today)
+        : undefined,
+    ),
+  );
+
+  const results = searchEntries(entries, query);
+  const filteredResults = excludedIds
+    ? results.filter(({ id }) => !excludedIds.has(id))
+    : results;
+  return daysUntilById
+    ? createBirthdayEntries(filteredResults, daysUntilById, today)
+    : filteredResults;
+}

@@ -1,0 +1,39 @@
+import type { IndexRowHandlers } from '@/components/contact-index/index-row';
+import type { Selection } from '@/components/contact-index/use-selection';
+import { useNavigator } from '@/components/ui/use-navigator';
+import { describeContacts } from '@/lib/state/actions/contact-actions';
+import { pinContact, unpinContacts } from '@/lib/state/actions/pin-actions';
+import { useApplication } from '@/lib/state/application-context';
+import { selectContactsByIds } from '@/lib/state/selectors';
+import { showNotice } from '@/lib/state/toasts';
+
+export function useRowHandlers(
+  setChecked: Selection['setChecked'],
+): IndexRowHandlers {
+  const app = useApplication();
+  const { openContact, openBoard } = useNavigator();
+
+  function pinWithToast(id: string) {
+    if (!pinContact(app, id)) return;
+    const name = describeContacts(
+      selectContactsByIds(app.state.getState(), [id]),
+    );
+    showNotice(app, `${name} pinned`, {
+      title: 'Show on board',
+      onPress: () => openBoard(id),
+    });
+  }
+
+  return {
+    onOpen: openContact,
+    onSetPinned: (id, isPinned) => {
+      app.services.playHaptic('light');
+      if (isPinned) pinWithToast(id);
+      else unpinContacts(app, [id]);
+    },
+    onSetChecked: (id, isChecked) => {
+      app.services.playHaptic('selection');
+      setChecked([id], isChecked);
+    },
+  };
+}
