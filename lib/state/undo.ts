@@ -80,7 +80,8 @@ export function revertUndoEntry(
     app.state.setState({
       undoHistory: state.undoHistory.filter((other) => other !== entry),
     });
-    if (entry.message) dismissToast(app, 'notice');
+    if (state.toasts.some(({ message }) => message === entry.message))
+      dismissToast(app, 'notice');
   }
   return diffs;
 }
