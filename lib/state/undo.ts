@@ -1,3 +1,4 @@
+import type { Contact } from '@/lib/contacts/contact-schema';
 import type { Settings } from '@/lib/settings/settings-schema';
 import type { Application } from '@/lib/state/application';
 import {
@@ -40,9 +41,31 @@ function getRevertPatch<StoredRecord>(
   return patch;
 }
 
+function getPlacement({ x, y, z }: Contact) {
+  return { x, y, z };
+}
+
+/**
+ * Reverts `x`, `y` and `z` together, and only if the card has not moved since.
+ * Separately, they could combine into a position that the card never had.
+ */
+function getContactRevertPatch(
+  current: Contact,
+  before: Contact,
+  after: Contact,
+): Partial<Contact> {
+  const wasPlaced = isChangedByPatch(after, getPlacement(before));
+  const hasMovedSince = current.x !== after.x || current.y !== after.y;
+  return {
+    ...getRevertPatch(current, before, after),
+    ...getPlacement(wasPlaced && !hasMovedSince ? before : current),
+  };
+}
+
 function getRevertChanges<StoredRecord>(
   records: ReadonlyMap<string, StoredRecord>,
   diffs: readonly RecordDiff<StoredRecord>[],
+  getPatch = getRevertPatch<StoredRecord>,
 ): CollectionChanges<StoredRecord> {
   const put: StoredRecord[] = [];
   const remove: string[] = [];
@@ -53,7 +76,7 @@ function getRevertChanges<StoredRecord>(
     } else if (!after) {
       if (!current) put.push(before);
     } else if (current) {
-      const patch = getRevertPatch(current, before, after);
+      const patch = getPatch(current, before, after);
       if (isChangedByPatch(current, patch)) put.push({ ...current, ...patch });
     }
   }
@@ -67,7 +90,11 @@ export function revertUndoEntry(
 ): RecordDiffs | undefined {
   const state = app.state.getState();
   const diffs = commitChanges(app, {
-    contacts: getRevertChanges(state.contacts, entry.diffs.contacts),
+    contacts: getRevertChanges(
+      state.contacts,
+      entry.diffs.contacts,
+      getContactRevertPatch,
+    ),
     labels: getRevertChanges(state.labels, entry.diffs.labels),
     contactLabels: getRevertChanges(
       state.contactLabels,
