@@ -23,25 +23,27 @@ import {
 import { showNotice } from '@/lib/state/toasts';
 import { commitUndoableChanges, revertUndoEntry } from '@/lib/state/undo';
 
-/** Moves the card to `position`, clamped to the canvas, above all other cards. */
+/**
+ * Moves the card to `position`, clamped to the canvas, above all other cards.
+ * Ignores a non-finite `position`: JSON stores it as null, which fails validation.
+ */
 export function moveCard(
   app: Application,
   contactId: string,
   position: Point,
 ): void {
   const state = app.state.getState();
+  const card = state.contacts.get(contactId);
+  if (!card?.pinned || ![position.x, position.y].every(Number.isFinite)) return;
+
   const maxZ = state.settings.maxZ + 1;
-  const put = patchContacts(
-    app,
-    selectContactsByIds(state, [contactId]),
-    () => ({
-      ...clampCardPosition({
-        x: Math.round(position.x),
-        y: Math.round(position.y),
-      }),
-      z: maxZ,
+  const put = patchContacts(app, [card], () => ({
+    ...clampCardPosition({
+      x: Math.round(position.x),
+      y: Math.round(position.y),
     }),
-  );
+    z: maxZ,
+  }));
   commitUndoableChanges(
     app,
     { contacts: { put }, settings: { maxZ } },

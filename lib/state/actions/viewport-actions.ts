@@ -13,9 +13,14 @@ export function convertViewportToSettings({
   return { boardScale: scale, boardOffsetX: offsetX, boardOffsetY: offsetY };
 }
 
-/** Stores `viewport`. The Board animates to it if it is not already there. */
+/**
+ * Stores `viewport`. The Board animates to it if it is not already there.
+ * Ignores a non-finite value, which would invalidate the stored settings.
+ */
 export function setViewport(app: Application, viewport: Viewport): void {
-  commitChanges(app, { settings: convertViewportToSettings(viewport) });
+  const settings = convertViewportToSettings(viewport);
+  if (Object.values(settings).every(Number.isFinite))
+    commitChanges(app, { settings });
 }
 
 export function setViewportSize(app: Application, viewportSize: Size): void {
