@@ -12,7 +12,8 @@ import { getGridPosition, GRID_CELL_COUNT } from '@/lib/board/grid-layout';
 const MAX_TILT_DEGREES = 6;
 const MAX_JITTER = 40;
 const CASCADE_STEP = 28;
-const MAX_CASCADE_STEP_COUNT = 20;
+/** In order of preference. Three steps keep a card in view at the maximum scale. */
+const CASCADE_STEP_COUNTS = [0, 1, 2, 3, -1, -2, -3];
 
 type GetRandomNumber = () => number;
 
@@ -46,21 +47,26 @@ export function getJitteredPosition(
   });
 }
 
-/** Centres a card on `centre`, shifted diagonally until it hides none of `cards` exactly. */
+/**
+ * Centres a card on `centre`, shifted diagonally until it hides none of `cards`
+ * exactly. A full diagonal continues in the diagonals below and above it.
+ */
 export function getCascadedPosition(
   centre: Point,
   cards: readonly Point[],
 ): Point {
-  for (let step = 0; step < MAX_CASCADE_STEP_COUNT; step += 1) {
-    const shift = step * CASCADE_STEP;
-    const position = centreCard({ x: centre.x + shift, y: centre.y + shift });
-    if (
-      cards.every((card) => getDistance(card, position) >= CASCADE_STEP / 2)
-    ) {
-      return position;
-    }
-  }
-  return centreCard(centre);
+  const positions = CASCADE_STEP_COUNTS.flatMap((verticalStepCount) =>
+    CASCADE_STEP_COUNTS.map((diagonalStepCount) =>
+      centreCard({
+        x: centre.x + diagonalStepCount * CASCADE_STEP,
+        y: centre.y + (diagonalStepCount + verticalStepCount) * CASCADE_STEP,
+      }),
+    ),
+  );
+  const freePosition = positions.find((position) =>
+    cards.every((card) => getDistance(card, position) >= CASCADE_STEP / 2),
+  );
+  return freePosition ?? centreCard(centre);
 }
 
 /**
