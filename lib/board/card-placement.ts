@@ -69,9 +69,13 @@ export function getCascadedPosition(
   return freePosition ?? centreCard(centre);
 }
 
+function getPositionKey({ x, y }: Point): string {
+  return `${x},${y}`;
+}
+
 /**
  * Yields the grid cells that overlap none of `cards`, nearest to `centre` first,
- * then the cells of each further grid layer in the same order.
+ * then the cells of each further grid layer that hide no card exactly.
  */
 export function* generateFreeGridPositions(
   centre: Point,
@@ -89,9 +93,11 @@ export function* generateFreeGridPositions(
     const cell = { ...position, width: CARD_WIDTH, height: CARD_HEIGHT };
     if (!cards.some((card) => isCardInRectangle(card, cell))) yield position;
   }
+  const cardPositionKeys = new Set(cards.map(getPositionKey));
   for (let layer = 1; ; layer += 1) {
     for (const index of cellIndexes) {
-      yield getGridPosition(layer * GRID_CELL_COUNT + index);
+      const position = getGridPosition(layer * GRID_CELL_COUNT + index);
+      if (!cardPositionKeys.has(getPositionKey(position))) yield position;
     }
   }
 }
