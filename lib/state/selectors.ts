@@ -37,15 +37,19 @@ function groupValues<Item, Value>(
   return groups;
 }
 
-/** Sorts `memos` in place, latest first. ISO timestamps sort as plain strings. */
+/** ISO timestamps sort as plain strings. */
+function compareTimestamps(left = '', right = ''): number {
+  return Number(left > right) - Number(left < right);
+}
+
+/** Sorts `memos` in place, latest first. */
 function sortMemosDescending(
   memos: Memo[],
   field: 'createdAt' | 'doneAt',
 ): Memo[] {
-  return memos.reverse().sort((left, right) => {
-    const [leftTime = '', rightTime = ''] = [left[field], right[field]];
-    return Number(rightTime > leftTime) - Number(rightTime < leftTime);
-  });
+  return memos
+    .reverse()
+    .sort((left, right) => compareTimestamps(right[field], left[field]));
 }
 
 export const selectPinnedContacts = createCollectionSelector(
@@ -54,10 +58,15 @@ export const selectPinnedContacts = createCollectionSelector(
     [...contacts.values()].filter((contact) => contact.pinned),
 );
 
+/** A label restored by Undo can have the same `order` as another. */
 export const selectSortedLabels = createCollectionSelector(
   'labels',
   (labels): readonly Label[] =>
-    [...labels.values()].sort((left, right) => left.order - right.order),
+    [...labels.values()].sort(
+      (left, right) =>
+        left.order - right.order ||
+        compareTimestamps(left.createdAt, right.createdAt),
+    ),
 );
 
 export const selectOpenMemos = createCollectionSelector(
@@ -79,7 +88,12 @@ export const selectDoneMemos = createCollectionSelector(
 );
 
 const selectMemosByContactId = createCollectionSelector('memos', (memos) =>
-  groupValues(memos.values(), (memo) => [memo.contactId, memo]),
+  groupValues(
+    [...memos.values()].sort((left, right) =>
+      compareTimestamps(left.createdAt, right.createdAt),
+    ),
+    (memo) => [memo.contactId, memo],
+  ),
 );
 
 const selectLabelIdsByContactId = createCollectionSelector(
@@ -94,6 +108,7 @@ const selectContactIdsByLabelId = createCollectionSelector(
     groupValues(links.values(), (link) => [link.labelId, link.contactId]),
 );
 
+/** Returns the memos linked to `contactId`, oldest first. */
 export function selectContactMemos(
   records: Records,
   contactId: string,
