@@ -48,6 +48,7 @@ export function moveLabel(
   toIndex: number,
 ): void {
   const labels = [...selectSortedLabels(app.state.getState())];
+  if (!labels[fromIndex]) return;
   labels.splice(Math.max(0, toIndex), 0, ...labels.splice(fromIndex, 1));
   const put = labels.flatMap((label, order) =>
     label.order === order ? [] : [{ ...label, order }],
