@@ -1,5 +1,6 @@
 import { clampCardPosition } from '@/lib/board/geometry';
 import type { Contact } from '@/lib/contacts/contact-schema';
+import { renameDuplicateLabels } from '@/lib/labels/duplicate-label-names';
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings-schema';
 import { EMPTY_DATA } from '@/lib/state/app-state';
 import type { Application } from '@/lib/state/application';
@@ -54,12 +55,23 @@ export function formatInvalidRecordNotice(invalidRecordCount: number): string {
   return `${formatCount(invalidRecordCount, 'saved item')} couldn't be read. Nothing was deleted.`;
 }
 
-/** Loads the stored data. Repairs apply in memory only: a load never writes. */
+/** Loads the stored data and repairs it in memory. A load never writes. */
 export async function loadData(app: Application): Promise<void> {
   app.state.setState({ loadStatus: 'loading' });
   try {
     const data = await readData(app.services.store);
-    app.state.setState({ ...data, loadStatus: 'ready' });
+    // Two renames in different keys leave a duplicate if only one key was written.
+    const renamedLabels = renameDuplicateLabels([...data.labels.values()]);
+    app.state.setState({
+      ...data,
+      ...applyChanges(data, { labels: { put: renamedLabels } }),
+      loadStatus: 'ready',
+    });
+    // Stored with the next write, so that the names stay the same on later launches.
+    app.writeQueue.enqueueRecords(
+      'labels',
+      renamedLabels.map(({ id }) => id),
+    );
     if (data.invalidRecordCount > 0) {
       showToast(app, {
         kind: 'invalid-records',
