@@ -39,6 +39,7 @@ export function useNavigator() {
     },
     openImport: () => openRoute('/import'),
     openSettings: () => openRoute('/settings'),
+    openLicences: () => openRoute('/licences'),
     openLabelBoard: (id: string) =>
       openRoute({ pathname: '/label/[id]', params: { id } }),
     openLabelPeople: (id: string) =>
