@@ -34,24 +34,27 @@ interface TapeProps extends ViewProps {
   colour: TapeColour;
   /** Clockwise, in degrees. */
   tilt?: number;
+  /** A fixed size, which lets the tape draw before its first layout event. */
+  fixedSize?: Size;
 }
 
 /** Washi tape behind `children`, as large as its layout. */
 export function Tape({
   colour,
   tilt = 0,
+  fixedSize,
   style,
   children,
   ...props
 }: TapeProps) {
   const patternId = useId();
-  const [size, setSize] = useState<Size>();
+  const [size, setSize] = useState(fixedSize);
   const pattern = TAPE_PATTERNS[colour];
   const path = size && getTapePath(size);
 
   return (
     <View
-      style={[{ transform: [{ rotate: `${tilt}deg` }] }, style]}
+      style={[{ transform: [{ rotate: `${tilt}deg` }] }, fixedSize, style]}
       onLayout={({ nativeEvent: { layout } }) =>
         setSize({ width: layout.width, height: layout.height })
       }
