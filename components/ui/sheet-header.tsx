@@ -1,3 +1,4 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,15 +11,21 @@ import { MAX_COMPACT_FONT_SCALE } from '@/lib/theme/typography';
 
 interface SheetHeaderProps {
   title: string;
+  /** Replaces Close with Back, for a second step inside one sheet. */
+  onBack?: () => void;
   /** Buttons, at the trailing edge. */
   children?: ReactNode;
 }
 
-export function SheetHeader({ title, children }: SheetHeaderProps) {
+export function SheetHeader({ title, onBack, children }: SheetHeaderProps) {
   const { closeScreen } = useNavigator();
   return (
     <View style={styles.header}>
-      <IconButton label="Close" icon={X} onPress={closeScreen} />
+      {onBack ? (
+        <IconButton label="Back" icon={ArrowLeft} onPress={onBack} />
+      ) : (
+        <IconButton label="Close" icon={X} onPress={closeScreen} />
+      )}
       <Text
         role="heading"
         variant="cardName"
