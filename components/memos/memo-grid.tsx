@@ -1,0 +1,169 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  createContext,
+  use,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
+
+import {
+  FoldingMemo,
+  SHRINK_DURATION_MS,
+} from '@/components/memos/folding-memo';
+import { MemoSquare } from '@/components/memos/memo-square';
+import type { MemoFolds } from '@/components/memos/use-memo-folds';
+import { useNavigator } from '@/components/ui/use-navigator';
+import { getGridMemos } from '@/lib/memos/memo-folds';
+import {
+  getMemoLayout,
+  getMemoPosition,
+  MEMO_COLUMN_COUNT,
+  MEMO_GRID_PADDING,
+  MEMO_MARGIN,
+} from '@/lib/memos/memo-layout';
+import type { Memo } from '@/lib/memos/memo-schema';
+import { MAX_FONT_SCALE, TEXT_STYLES } from '@/lib/theme/typography';
+
+const CELL_TRANSITION = LinearTransition.duration(SHRINK_DURATION_MS);
+/** The end of the shrink, relative to the drawer's top-left corner: its icon. */
+const DRAWER_TARGET_OFFSET = { x: 44, y: 26 };
+
+const HasFoldsContext = createContext(false);
+
+/** Slides only during a fold. Otherwise each recycled cell would slide while scrolling. */
+function GridCell(props: ViewProps) {
+  const hasFolds = use(HasFoldsContext);
+  return (
+    <Animated.View {...props} layout={hasFolds ? CELL_TRANSITION : undefined} />
+  );
+}
+
+interface MemoGridProps {
+  openMemos: readonly Memo[];
+  memoFolds: MemoFolds;
+  /** The height at the bottom of the grid that the drawer covers. */
+  drawerHeight: number;
+  emptyState: ReactElement;
+}
+
+export function MemoGrid({
+  openMemos,
+  memoFolds,
+  drawerHeight,
+  emptyState,
+}: MemoGridProps) {
+  const { folds, completeMemo, reopenMemo, releaseCell, removeFold } =
+    memoFolds;
+  const { openMemo } = useNavigator();
+  const { width, fontScale } = useWindowDimensions();
+  const [gridHeight, setGridHeight] = useState(0);
+  const listRef = useRef<FlashListRef<Memo>>(null);
+
+  const gridMemos = getGridMemos(openMemos, folds);
+  const layout = getMemoLayout(
+    width,
+    TEXT_STYLES.field.lineHeight * Math.min(fontScale, MAX_FONT_SCALE),
+  );
+
+  // A new memo is the first in the grid, which may be scrolled out of view.
+  const firstCreatedAt = gridMemos[0]?.createdAt ?? '';
+  const previousCreatedAtRef = useRef(firstCreatedAt);
+  useEffect(() => {
+    if (firstCreatedAt > previousCreatedAtRef.current)
+      listRef.current?.scrollToTop();
+    previousCreatedAtRef.current = firstCreatedAt;
+  }, [firstCreatedAt]);
+
+  function startFold(memo: Memo) {
+    const gridIndex = gridMemos.findIndex(({ id }) => id === memo.id);
+    const { x, y } = getMemoPosition(gridIndex, layout);
+    const scrollOffset = listRef.current?.getAbsoluteLastScrollOffset() ?? 0;
+    completeMemo({ memo, gridIndex, origin: { x, y: y - scrollOffset } });
+  }
+
+  function renderMemo({ item: memo }: { item: Memo }) {
+    const isFolding = folds.some((fold) => fold.memo.id === memo.id);
+    return (
+      <View
+        collapsable={false}
+        style={[styles.cell, isFolding && styles.foldingCell]}
+      >
+        <MemoSquare
+          memo={memo}
+          layout={layout}
+          isDone={isFolding}
+          onDoneChange={(isDone) =>
+            isDone ? startFold(memo) : reopenMemo(memo.id)
+          }
+          onPress={() => openMemo(memo.id)}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <View
+      style={styles.container}
+      onLayout={({ nativeEvent }) => setGridHeight(nativeEvent.layout.height)}
+    >
+      {gridMemos.length === 0 ? (
+        <View style={[styles.container, { marginBottom: drawerHeight }]}>
+          {emptyState}
+        </View>
+      ) : (
+        <HasFoldsContext value={folds.length > 0}>
+          <FlashList
+            ref={listRef}
+            data={gridMemos}
+            numColumns={MEMO_COLUMN_COUNT}
+            keyExtractor={(memo) => memo.id}
+            renderItem={renderMemo}
+            CellRendererComponent={GridCell}
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={{
+              paddingHorizontal: MEMO_GRID_PADDING,
+              paddingBottom: drawerHeight + MEMO_MARGIN.top,
+            }}
+          />
+        </HasFoldsContext>
+      )}
+      {folds.map((fold) => (
+        <FoldingMemo
+          key={fold.memo.id}
+          fold={fold}
+          layout={layout}
+          target={{
+            x: DRAWER_TARGET_OFFSET.x,
+            y: gridHeight - drawerHeight + DRAWER_TARGET_OFFSET.y,
+          }}
+          onFoldEnd={() => {
+            listRef.current?.prepareForLayoutAnimationRender();
+            releaseCell(fold.memo.id);
+          }}
+          onShrinkEnd={() => removeFold(fold.memo.id)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  cell: {
+    paddingTop: MEMO_MARGIN.top,
+    paddingHorizontal: MEMO_MARGIN.horizontal,
+    paddingBottom: MEMO_MARGIN.bottom,
+  },
+  // FoldingMemo draws the square, and this one still takes the tap that un-ticks it.
+  // iOS skips a view with an opacity below 0.01 in hit testing.
+  foldingCell: { opacity: 0.011 },
+});
