@@ -24,7 +24,7 @@ export function NoContacts() {
       icon={BookUser}
       colour="sky"
       title="No contacts yet"
-      message="Add someone by hand, or bring people in from your phone. Everything stays on this device."
+      message="Add someone by hand, or bring people in from your phone."
     >
       <Button
         title="Add contact"

@@ -16,7 +16,8 @@ export function useSectionScroll(sections: readonly Section[]) {
   // `scrollToIndex` spans several renders, and overlapping calls can finish out of
   // order. From a layout effect it runs synchronously, for the latest target only.
   useLayoutEffect(() => {
-    if (scrollTarget) void listRef.current?.scrollToIndex(scrollTarget);
+    if (!scrollTarget) return;
+    void listRef.current?.scrollToIndex({ ...scrollTarget, animated: false });
   }, [scrollTarget]);
 
   function scrollToSection(index: number) {
