@@ -21,9 +21,18 @@ export const BROWSER_SERVICES: Partial<Services> = {
   },
 };
 
-/** On a phone, a multiline input grows with its text. A textarea needs this rule. */
-export function addBrowserStyles(): void {
+/** Makes a textarea grow with its text and report its scroll position, as on a phone. */
+export function emulateMultilineInputs(): void {
   const style = document.createElement('style');
   style.textContent = 'textarea { field-sizing: content; }';
   document.head.append(style);
+  document.addEventListener(
+    'scroll',
+    (event) => {
+      if (!(event.target instanceof HTMLTextAreaElement)) return;
+      const { scrollLeft: x, scrollTop: y } = event.target;
+      Object.assign(event, { contentOffset: { x, y } });
+    },
+    { capture: true },
+  );
 }

@@ -5,7 +5,10 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
 import { AppRoot } from '@/components/shell/app-root';
-import { addBrowserStyles, BROWSER_SERVICES } from '@/dev/browser-services';
+import {
+  BROWSER_SERVICES,
+  emulateMultilineInputs,
+} from '@/dev/browser-services';
 import { createFakeAddressBook } from '@/dev/fake-address-book';
 import { applyScenario } from '@/dev/scenarios';
 import { createNativeServices } from '@/lib/device/native-services';
@@ -17,7 +20,7 @@ const parameters = new URLSearchParams(
     : { scenario: process.env.EXPO_PUBLIC_SCENARIO ?? '' },
 );
 
-if (isBrowser) addBrowserStyles();
+if (isBrowser) emulateMultilineInputs();
 
 const services = applyScenario(parameters, {
   ...createNativeServices(),
