@@ -102,6 +102,11 @@ export function createContact(app: Application, draft: Contact): boolean {
   );
 }
 
+/** Reverts `createContact`, without a toast or an undo step. */
+export function discardContact(app: Application, id: string): void {
+  commitChanges(app, { contacts: { remove: [id] } });
+}
+
 /** Stores the given fields of `details`. An empty name keeps the stored name. */
 export function updateContactDetails(
   app: Application,
