@@ -1,0 +1,40 @@
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
+
+const AUTOSAVE_DELAY_MS = 500;
+
+/**
+ * Calls `save` after the last `scheduleSave`, or at once when the route loses focus,
+ * the app leaves the foreground or the component unmounts. `flushSave` is idempotent.
+ */
+export function useAutosave(save: () => void) {
+  const navigation = useNavigation();
+  const [isSavePending, setIsSavePending] = useState(false);
+  const debouncedSave = useDebouncedCallback(() => {
+    save();
+    setIsSavePending(false);
+  }, AUTOSAVE_DELAY_MS);
+  const flushSave: () => void = debouncedSave.flush;
+
+  useEffect(() => {
+    const removeBlurListener = navigation.addListener('blur', flushSave);
+    // Android stops timers in the background, and may then end the process.
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status !== 'active') flushSave();
+    });
+    return () => {
+      removeBlurListener();
+      subscription.remove();
+      flushSave();
+    };
+  }, [navigation, flushSave]);
+
+  function scheduleSave() {
+    setIsSavePending(true);
+    debouncedSave();
+  }
+
+  return { isSavePending, scheduleSave, flushSave };
+}

@@ -1,0 +1,129 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildLabel, buildMemo } from '@/test/support/record-factories';
+import { press, renderApp, typeText } from '@/test/support/render-app';
+import {
+  CONTACT_ID,
+  renderContactSheet,
+} from '@/test/support/render-contact-sheet';
+
+const LINK = { contactId: CONTACT_ID, labelId: 'work' };
+const LINKED_RECORDS = {
+  labels: [buildLabel({ id: 'work' })],
+  contactLabels: [LINK],
+  memos: [buildMemo({ id: 'stamps', contactId: CONTACT_ID })],
+};
+const PINNED = { pinned: true, z: 1 };
+
+function renderLinkedSheet() {
+  return renderContactSheet({}, { records: LINKED_RECORDS });
+}
+
+describe('the card', () => {
+  it('takes the colour of a swatch', async () => {
+    const { getStoredContact } = await renderContactSheet();
+    await press('radio', 'Mint');
+    expect(getStoredContact()?.colour).toBe('mint');
+  });
+
+  it.each([false, true])(
+    'with pinned %s is toggled by the pin',
+    async (pinned) => {
+      const { getStoredContact } = await renderContactSheet({ pinned, z: 1 });
+      await press('switch', 'Pin to board');
+      expect(getStoredContact()?.pinned).toBe(!pinned);
+    },
+  );
+
+  it('is brought into view by Show on board', async () => {
+    const { store, getPathname } = await renderContactSheet(PINNED);
+    await press('button', 'Show on board');
+    expect(getPathname()).toBe('/');
+    expect(store.getRecords('settings')).toHaveLength(1);
+  });
+
+  it('has no Show on board while it is unpinned', async () => {
+    await renderContactSheet();
+    expect(screen.queryByRole('button', { name: 'Show on board' })).toBeNull();
+  });
+});
+
+describe('labels and memos', () => {
+  it('a tape toggles its label', async () => {
+    const { store } = await renderLinkedSheet();
+    await press('checkbox', 'Work');
+    expect(store.getRecords('contactLabels')).toEqual([]);
+    await press('checkbox', 'Work');
+    expect(store.getRecords('contactLabels')).toEqual([LINK]);
+  });
+
+  it('a long list of labels starts with the first ten and those of the contact', async () => {
+    const labels = Array.from({ length: 30 }, (_, order) =>
+      buildLabel({ id: `club-${order}`, name: `Club ${order}`, order }),
+    );
+    const contactLabels = [{ ...LINK, labelId: 'club-29' }];
+    await renderContactSheet({}, { records: { labels, contactLabels } });
+    expect(screen.getAllByRole('checkbox')).toHaveLength(11);
+    await press('button', 'Show 19 more');
+    expect(screen.getAllByRole('checkbox')).toHaveLength(30);
+  });
+
+  it('a long list of memos is shown in pages', async () => {
+    const memos = Array.from({ length: 21 }, () =>
+      buildMemo({ contactId: CONTACT_ID }),
+    );
+    await renderContactSheet({}, { records: { memos } });
+    expect(screen.getAllByRole('checkbox')).toHaveLength(20);
+    await press('button', 'Show older memos');
+    expect(screen.getAllByRole('checkbox')).toHaveLength(21);
+  });
+
+  it('a tick box marks its memo done', async () => {
+    const { store } = await renderLinkedSheet();
+    await press('checkbox', 'Buy stamps');
+    expect(store.getRecords('memos')).toMatchObject([{ done: true }]);
+  });
+
+  it.each([
+    ['+ New label', '/label/new'],
+    ['Add a memo', '/memo/new'],
+    ['Buy stamps', '/memo/stamps'],
+  ])('%s opens %s', async (name, expectedPathname) => {
+    const { getPathname } = await renderLinkedSheet();
+    await press('button', name);
+    expect(getPathname()).toBe(expectedPathname);
+  });
+});
+
+describe('Delete contact', () => {
+  it('does nothing when it is cancelled', async () => {
+    const { store } = await renderLinkedSheet();
+    await press('button', 'Delete contact');
+    await press('button', 'Cancel');
+    expect(store.writeLog).toEqual([]);
+  });
+
+  it('removes the contact and closes the sheet', async () => {
+    const { store, getPathname } = await renderLinkedSheet();
+    await press('button', 'Delete contact');
+    await press('button', 'Delete');
+    expect(store.getRecords('contacts')).toEqual([]);
+    expect(getPathname()).toBe('/');
+  });
+
+  it('is undone together with the last edit', async () => {
+    const { getStoredContact } = await renderLinkedSheet();
+    await typeText('Role', 'Architect');
+    await press('button', 'Delete contact');
+    await press('button', 'Delete');
+    await press('button', 'Undo');
+    expect(getStoredContact()?.role).toBe('Architect');
+  });
+});
+
+it('a link to a missing contact says that the card is gone', async () => {
+  await renderApp({ url: '/contact/unknown' });
+  expect(
+    screen.getByRole('heading', { name: 'This card is gone' }),
+  ).toBeVisible();
+});
