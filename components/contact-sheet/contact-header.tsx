@@ -97,7 +97,6 @@ const styles = StyleSheet.create({
     zIndex: 1,
     gap: 10,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: 2,
     paddingBottom: SCREEN_MARGIN,
     boxShadow: SHADOWS.row,
   },

@@ -1,5 +1,5 @@
 import Palette from 'lucide-react-native/icons/palette';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, View, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -25,6 +25,8 @@ import { selectContactLabels, selectContactMemos } from '@/lib/state/selectors';
 import { createThemedStyles } from '@/lib/theme/theme';
 
 const EMAIL_WARNING = "This doesn't look like an email address";
+/** The scroll position at which the toolbar covers the name field's first line. */
+const NAME_HIDDEN_OFFSET = 36;
 
 export function ContactSheet({ initialContact }: { initialContact: Contact }) {
   const styles = useStyles();
@@ -50,11 +52,12 @@ export function ContactSheet({ initialContact }: { initialContact: Contact }) {
       selectContactLabels(state, contactId).length > 0 ||
       selectContactMemos(state, contactId).length > 0,
   );
-  const hasUnkeptInput =
+  const hasInputToLose =
     needsName &&
     (hasLinkedRecords ||
       Object.values(sanitizeContactDetails(draft)).some(Boolean));
 
+  const [isNameHidden, setIsNameHidden] = useState(false);
   const scrollViewRef = useRef<ScrollView>(null);
   const roleRef = useRef<TextInput>(null);
   const companyRef = useRef<TextInput>(null);
@@ -69,6 +72,7 @@ export function ContactSheet({ initialContact }: { initialContact: Contact }) {
     <SheetScreen>
       <ContactToolbar
         contactId={contactId}
+        title={isNameHidden && hasName ? draft.name : undefined}
         colour={draft.colour}
         isPinned={draft.pinned}
         isKept={!needsName && (isStored || isSavePending || isDeleted)}
@@ -79,6 +83,10 @@ export function ContactSheet({ initialContact }: { initialContact: Contact }) {
       <ScrollView
         ref={scrollViewRef}
         {...KEYBOARD_SCROLL_PROPS}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) =>
+          setIsNameHidden(nativeEvent.contentOffset.y > NAME_HIDDEN_OFFSET)
+        }
         style={styles.paper}
         contentContainerStyle={styles.content}
       >
@@ -160,7 +168,7 @@ export function ContactSheet({ initialContact }: { initialContact: Contact }) {
         </RuledRow>
       </ScrollView>
       <DiscardGuard
-        hasChanges={hasUnkeptInput}
+        hasChanges={hasInputToLose}
         shouldClose={isDeleted}
         title="Discard this card?"
         message="A card needs a name to be kept. Without one, what you added here will be lost."

@@ -41,7 +41,6 @@ function SaveStatus({ isKept, isSavePending }: SaveStatusProps) {
         variant="caption"
         colour="onPaperMuted"
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        style={styles.statusTitle}
       >
         {title}
       </Text>
@@ -51,6 +50,8 @@ function SaveStatus({ isKept, isSavePending }: SaveStatusProps) {
 
 interface ContactToolbarProps extends SaveStatusProps {
   contactId: string;
+  /** The name, once the name field has scrolled out of view. */
+  title: string | undefined;
   colour: PaperColour;
   isPinned: boolean;
   flushSave: () => void;
@@ -60,6 +61,7 @@ interface ContactToolbarProps extends SaveStatusProps {
 /** The only part of the sheet that does not scroll, which leaves room for a keyboard. */
 export function ContactToolbar({
   contactId,
+  title,
   colour,
   isPinned,
   isKept,
@@ -81,7 +83,20 @@ export function ContactToolbar({
           closeScreen();
         }}
       />
-      <SaveStatus isKept={isKept} isSavePending={isSavePending} />
+      <View style={styles.text}>
+        {title && (
+          <Text
+            role="heading"
+            variant="rowName"
+            colour="onPaper"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1}
+          >
+            {title}
+          </Text>
+        )}
+        <SaveStatus isKept={isKept} isSavePending={isSavePending} />
+      </View>
       {isPinned && isKept && (
         <IconButton
           label="Show on board"
@@ -109,15 +124,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: SCREEN_MARGIN,
+    // The same with and without the title, so that the sheet does not shift.
+    height: 66,
     paddingTop: 14,
     paddingBottom: 6,
   },
+  text: { flex: 1, marginStart: 4 },
   status: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
-    marginStart: 4,
   },
-  statusTitle: { flexShrink: 1 },
 });

@@ -14,7 +14,7 @@ import { useNavigator } from '@/components/ui/use-navigator';
 import type { Memo } from '@/lib/memos/memo-schema';
 import { setMemoDone } from '@/lib/state/actions/memo-actions';
 import { useApplication, useAppState } from '@/lib/state/application-context';
-import { selectContactMemos, sortMemosDescending } from '@/lib/state/selectors';
+import { selectContactMemos } from '@/lib/state/selectors';
 
 const PAGE_SIZE = 20;
 const MAX_MEMO_LINE_COUNT = 3;
@@ -80,10 +80,7 @@ export function LinkedMemos({
   const { openNewMemo } = useNavigator();
   const memos = useAppState((state) => selectContactMemos(state, contactId));
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const visibleMemos = sortMemosDescending([...memos], 'createdAt').slice(
-    0,
-    visibleCount,
-  );
+  const visibleMemos = memos.slice(-visibleCount).reverse();
 
   return (
     <>

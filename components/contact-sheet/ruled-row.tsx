@@ -151,12 +151,17 @@ export function ActionRow({
   icon,
   title,
   colour = 'primary',
-  ...props
+  disabled,
+  onPress,
 }: ActionRowProps) {
   const styles = useStyles();
   return (
-    <RuledRow margin={<MarginIcon icon={icon} colour={colour} />}>
-      <Touchable style={styles.action} {...props}>
+    <RuledRow
+      margin={
+        <MarginIcon icon={icon} colour={disabled ? 'controlOutline' : colour} />
+      }
+    >
+      <Touchable disabled={disabled} onPress={onPress} style={styles.action}>
         <RuledText variant="bodyMedium" colour={colour}>
           {title}
         </RuledText>

@@ -98,3 +98,16 @@ test('the longest notes fit in the space above a keyboard at 320 × 568', async 
     heightAboveKeyboard,
   );
 });
+
+test('the toolbar shows the name once the sheet is scrolled', async ({
+  app,
+  page,
+  touch,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await launchSheet(app);
+  await touch.drag({ x: 24, y: 500 }, { x: 24, y: 200 });
+  await expect(
+    page.getByRole('heading', { name: 'Dana Ruiz' }),
+  ).toBeInViewport();
+});
