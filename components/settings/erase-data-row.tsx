@@ -1,0 +1,55 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+
+import { SettingsRow } from '@/components/settings/settings-panel';
+import { ConfirmDialog } from '@/components/ui/dialog';
+import { formatEraseWarning } from '@/lib/settings/erase-warning';
+import { eraseAllData } from '@/lib/state/actions/data-actions';
+import type { Application } from '@/lib/state/application';
+import { useApplication, useAppState } from '@/lib/state/application-context';
+import { showNotice } from '@/lib/state/toasts';
+
+async function eraseAndReport(app: Application) {
+  await eraseAllData(app);
+  showNotice(
+    app,
+    app.state.getState().saveStatus === 'failed'
+      ? 'Not erased yet. Your data is still on this phone.'
+      : 'Everything erased',
+  );
+}
+
+export function EraseDataRow() {
+  const app = useApplication();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const warning = useAppState((state) =>
+    formatEraseWarning({
+      contactCount: state.contacts.size,
+      labelCount: state.labels.size,
+      memoCount: state.memos.size,
+      invalidRecordCount: state.invalidRecordCount,
+    }),
+  );
+  return (
+    <>
+      <SettingsRow
+        title="Erase everything"
+        icon={Trash2}
+        colour="error"
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          title="Erase everything?"
+          message={warning}
+          confirmTitle="Erase for good"
+          onConfirm={() => {
+            setIsConfirming(false);
+            void eraseAndReport(app);
+          }}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
