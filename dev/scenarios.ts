@@ -59,6 +59,9 @@ const SCENARIOS: Partial<Record<string, Scenario>> = {
   'limited-access': () => ({
     addressBook: createFakeAddressBook({ permission: 'limited' }),
   }),
+  'limited-access-empty': () => ({
+    addressBook: createFakeAddressBook({ permission: 'limited', entries: [] }),
+  }),
   'address-book-empty': () => ({
     addressBook: createFakeAddressBook({ permission: 'granted', entries: [] }),
   }),
@@ -82,6 +85,9 @@ const SCENARIOS: Partial<Record<string, Scenario>> = {
       remove: rejectOperation,
       clear: rejectOperation,
     },
+  }),
+  'write-pending': ({ store }) => ({
+    store: { ...store, put: () => new Promise(() => undefined) },
   }),
   'read-failure': ({ store }) => ({
     store: { ...store, getAll: rejectOperation },

@@ -71,3 +71,13 @@ export async function buildImportList(
   while (!directory.buildSlice(candidates)) await yieldToEventLoop();
   return { candidates, entries: directory.getEntries(candidates) };
 }
+
+/** Returns the candidates of `entries`, in the order of `entries`. */
+export function getListedCandidates(
+  { candidates }: ImportList,
+  entries: readonly DirectoryEntry[],
+): ListedCandidate[] {
+  return entries
+    .map(({ id }) => candidates.get(id))
+    .filter((candidate) => candidate !== undefined);
+}

@@ -2,6 +2,9 @@ import type { Contact } from '@/lib/contacts/contact-schema';
 import type { ImportCandidate } from '@/lib/import/import-candidate';
 import { createImportedContactFinder } from '@/lib/import/match-contacts';
 import { formatNumber, formatPersonCount } from '@/lib/text/format-count';
+import { formatList } from '@/lib/text/format-list';
+
+const MAX_LISTED_NAME_COUNT = 3;
 
 /** What to do with a candidate that was imported before. */
 export type ReimportPolicy = 'skip' | 'update';
@@ -49,4 +52,19 @@ export function formatImportCounts(counts: ImportCounts): string {
       return `${format(count)} ${text}`;
     })
     .join(', ');
+}
+
+/** Names the first few of `steps`, each with its name in Pinfolk if that differs. */
+export function formatReimportedNames(steps: readonly ImportStep[]): string {
+  const names = steps
+    .slice(0, MAX_LISTED_NAME_COUNT)
+    .map(({ candidate, contact }) =>
+      contact && contact.name !== candidate.name
+        ? `${candidate.name} (“${contact.name}” in Pinfolk)`
+        : candidate.name,
+    );
+  if (steps.length > names.length) {
+    names.push(`${formatNumber(steps.length - names.length)} more`);
+  }
+  return formatList(names);
 }
