@@ -6,25 +6,43 @@ import type { Size } from '@/lib/board/geometry';
 import type { TapeColour } from '@/lib/labels/label-schema';
 import { MATERIAL_COLOURS, PAPER_PALETTES } from '@/lib/theme/colours';
 
-const SHADOW_OFFSET = 1.5;
-const MAX_TOOTH_HEIGHT = 9;
+/** Faint copies of the outline at these offsets add up to a soft shadow. */
+const SHADOW_OFFSETS = [0.75, 1.5, 2.25, 3];
+const SHADOW_HEIGHT = Math.max(...SHADOW_OFFSETS);
+const BASE_TOOTH_COUNT = 2;
+const HEIGHT_PER_EXTRA_TOOTH = 22;
 
-/** For each colour, one square tile of the pattern: its side length and its filled path. */
-const TAPE_PATTERNS: Record<TapeColour, { size: number; path: string }> = {
-  yellow: { size: 20, path: 'M0 0h7L0 7ZM20 0v7L7 20H0Z' },
-  coral: { size: 13, path: 'M4.3 6.5a2.2 2.2 0 1 0 4.4 0a2.2 2.2 0 1 0-4.4 0' },
-  mint: { size: 11, path: 'M0 0h11v1.2H1.2V11H0Z' },
-  sky: { size: 16, path: 'M0 0h7v16H0Z' },
-  lilac: { size: 14, path: 'M0 0h1l13 13v1h-1L0 1ZM14 0v1L1 14H0v-1L13 0Z' },
-  kraft: { size: 4, path: 'M0 0h4v.6H0Z' },
-  grey: { size: 10, path: 'M0 0h10v4H0Z' },
+/** One square tile of a pattern: its side length and its white, filled path. */
+interface TapePattern {
+  size: number;
+  path: string;
+  opacity: number;
+}
+
+const TAPE_PATTERNS: Record<TapeColour, TapePattern> = {
+  yellow: { size: 20, path: 'M0 0h8L0 8ZM20 0v8L8 20H0Z', opacity: 0.4 },
+  coral: {
+    size: 13,
+    path: 'M4.1 6.5a2.4 2.4 0 1 0 4.8 0a2.4 2.4 0 1 0-4.8 0',
+    opacity: 0.52,
+  },
+  mint: { size: 10, path: 'M0 0h10v1H1v9H0Z', opacity: 0.5 },
+  sky: { size: 17, path: 'M0 0h8.5v17H0Z', opacity: 0.34 },
+  lilac: {
+    size: 14,
+    path: 'M0 0h1.2L14 12.8V14h-1.2L0 1.2ZM14 0v1.2L1.2 14H0v-1.2L12.8 0Z',
+    opacity: 0.42,
+  },
+  kraft: { size: 4, path: 'M0 0h4v1H0Z', opacity: 0.18 },
+  grey: { size: 10, path: 'M0 0h10v4H0Z', opacity: 0.34 },
 };
 
 /** Returns the outline of a strip with zigzag ends. */
 export function getTapePath({ width, height }: Size): string {
-  const toothCount = Math.max(3, Math.round(height / MAX_TOOTH_HEIGHT));
+  const toothCount =
+    BASE_TOOTH_COUNT + Math.ceil(height / HEIGHT_PER_EXTRA_TOOTH);
   const step = height / toothCount / 2;
-  const depth = step * 0.9;
+  const depth = step * 0.85;
   const rightEdge = `l${-depth} ${step} ${depth} ${step}`.repeat(toothCount);
   const leftEdge = `l${depth} ${-step} ${-depth} ${-step}`.repeat(toothCount);
   return `M0 0H${width}${rightEdge}H0${leftEdge}Z`;
@@ -62,7 +80,7 @@ export function Tape({
     >
       {size && (
         <View aria-hidden style={styles.background}>
-          <Svg width={size.width} height={size.height + SHADOW_OFFSET}>
+          <Svg width={size.width} height={size.height + SHADOW_HEIGHT}>
             <Defs>
               <Pattern
                 id={patternId}
@@ -73,16 +91,19 @@ export function Tape({
                 <Path
                   d={pattern.path}
                   fill={MATERIAL_COLOURS.gloss}
-                  fillOpacity={0.4}
+                  fillOpacity={pattern.opacity}
                 />
               </Pattern>
             </Defs>
-            <Path
-              d={path}
-              fill={MATERIAL_COLOURS.shadow}
-              fillOpacity={0.14}
-              transform={`translate(0 ${SHADOW_OFFSET})`}
-            />
+            {SHADOW_OFFSETS.map((offset) => (
+              <Path
+                key={offset}
+                d={path}
+                fill={MATERIAL_COLOURS.shadow}
+                fillOpacity={0.04}
+                transform={`translate(0 ${offset})`}
+              />
+            ))}
             <Path d={path} fill={PAPER_PALETTES[colour].bottom} />
             <Path d={path} fill={`url(#${patternId})`} />
           </Svg>
