@@ -1,8 +1,11 @@
 import { LABEL_NAME_MAX_LENGTH, type Label } from '@/lib/labels/label-schema';
-import { sanitizeText } from '@/lib/text/sanitize-text';
+import {
+  removeControlCharacters,
+  sanitizeText,
+} from '@/lib/text/sanitize-text';
 
 export function sanitizeLabelName(name: string): string {
-  return sanitizeText(name.replace(/\s+/g, ' '), {
+  return sanitizeText(removeControlCharacters(name).replace(/\s+/g, ' '), {
     maxLength: LABEL_NAME_MAX_LENGTH,
   });
 }
