@@ -1,5 +1,6 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { Icon } from '@/components/ui/icon';
@@ -10,21 +11,24 @@ import { MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
 export function LabelDragHandle() {
   const app = useApplication();
   const startDrag = useReorderableDrag();
+  // The list's own pan moves the row. This gesture only reports the touch.
+  const touchGesture = Gesture.Tap()
+    .runOnJS(true)
+    .onBegin(() => {
+      app.services.playHaptic('light');
+      startDrag();
+    });
   return (
-    <View
-      aria-hidden
-      testID="label-drag-handle"
-      // A Pressable can report a press after the touch has ended, and the list
-      // would then wait for a release that never comes.
-      onStartShouldSetResponder={() => true}
-      onResponderGrant={() => {
-        app.services.playHaptic('light');
-        startDrag();
-      }}
-      style={styles.handle}
-    >
-      <Icon icon={GripVertical} colour="textMuted" />
-    </View>
+    <GestureDetector gesture={touchGesture}>
+      <View
+        aria-hidden
+        collapsable={false}
+        testID="label-drag-handle"
+        style={styles.handle}
+      >
+        <Icon icon={GripVertical} colour="textMuted" />
+      </View>
+    </GestureDetector>
   );
 }
 

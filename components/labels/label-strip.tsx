@@ -8,6 +8,9 @@ import { MATERIAL_COLOURS } from '@/lib/theme/colours';
 import { PILL_RADIUS } from '@/lib/theme/metrics';
 import { MAX_COMPACT_FONT_SCALE } from '@/lib/theme/typography';
 
+/** A longer name is set smaller, so that its words fit a narrow strip whole. */
+const MAX_SHORT_NAME_LENGTH = 12;
+
 interface LabelStripProps {
   name: string;
   colour: TapeColour;
@@ -24,7 +27,15 @@ export function LabelStrip({
 }: LabelStripProps) {
   return (
     <Tape colour={colour} tilt={tilt} style={styles.tape}>
-      <Text variant="heading" colour="onPaper" style={styles.name}>
+      <Text
+        variant="heading"
+        colour="onPaper"
+        numberOfLines={3}
+        style={[
+          styles.name,
+          name.length > MAX_SHORT_NAME_LENGTH && styles.longName,
+        ]}
+      >
         {name}
       </Text>
       <View style={styles.count}>
@@ -46,12 +57,19 @@ const styles = StyleSheet.create({
     minHeight: 64,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
+    gap: 6,
     paddingLeft: 22,
-    paddingRight: 18,
+    paddingRight: 16,
     paddingVertical: 6,
   },
-  name: { flex: 1, fontSize: 21, lineHeight: 26, textAlign: 'left' },
+  name: {
+    flex: 1,
+    minWidth: 0,
+    fontSize: 22,
+    lineHeight: 26,
+    textAlign: 'left',
+  },
+  longName: { fontSize: 17, lineHeight: 22 },
   count: {
     minWidth: 36,
     minHeight: 28,

@@ -40,7 +40,7 @@ function SuggestionButton({ suggestion, index, size }: SuggestionButtonProps) {
         style={[styles.tape, styles[size]]}
       >
         <Icon icon={Plus} size={isCompact ? 15 : 18} colour="onPaper" />
-        <Text variant={isCompact ? 'tape' : 'rowName'} colour="onPaper">
+        <Text variant={isCompact ? 'tape' : 'cardName'} colour="onPaper">
           {suggestion.name}
         </Text>
       </Tape>
@@ -104,6 +104,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 4,
   },
-  regular: { minWidth: 220, minHeight: 52, gap: 8 },
+  regular: { minWidth: 220, minHeight: 48, gap: 8 },
   compact: { minHeight: 34, gap: 4 },
 });

@@ -2,7 +2,7 @@ import { CARD_HEIGHT, CARD_WIDTH, clampNumber } from '@/lib/board/geometry';
 
 const MIN_COLUMN_COUNT = 2;
 /** Below this scale a card's text is too small to read, so the card narrows instead. */
-const MIN_CARD_SCALE = 0.8;
+const MIN_CARD_SCALE = 0.75;
 const MARGIN_RATIO = 0.055;
 
 /** The horizontal distance between two cards. */

@@ -53,6 +53,47 @@ test.describe('the label list', () => {
     await expect(getStrips(page).nth(4)).toHaveText(/Label 2/);
   });
 
+  test('scrolls while a dragged strip is held at the bottom edge', async ({
+    page,
+    app,
+    touch,
+  }) => {
+    await app.launch({
+      path: '/labels',
+      records: { labels: buildLabels(200) },
+    });
+    const { x, y } = await getHandleCentre(page, 1);
+    const tabBox = await page.getByRole('tablist').boundingBox();
+    await touch.start({ x, y });
+    await touch.move([{ x, y: tabBox!.y - 10 }], 30);
+    await expect(page.getByText('Label 14', { exact: true })).toBeInViewport();
+    await touch.end();
+    await expect
+      .poll(async () => {
+        const labels = await app.getStoredRecords('labels');
+        return labels.find(({ name }) => name === 'Label 2')?.order;
+      })
+      .toBeGreaterThan(10);
+  });
+
+  test('still scrolls after a tap on a handle', async ({
+    page,
+    app,
+    touch,
+  }) => {
+    await app.launch({
+      path: '/labels',
+      records: { labels: buildLabels(200) },
+    });
+    await page.getByTestId('label-drag-handle').nth(1).tap();
+    await page.waitForTimeout(500);
+    const { x, y } = await getCentre(getStrips(page).nth(5));
+    await touch.drag({ x, y }, { x, y: y - 4 * ROW_HEIGHT });
+    await expect(
+      page.getByText('Label 1', { exact: true }),
+    ).not.toBeInViewport();
+  });
+
   test('scrolls by a swipe on a strip', async ({ page, app, touch }) => {
     await app.launch({
       path: '/labels',
@@ -106,6 +147,21 @@ test.describe('the label board', () => {
     expect((await getCentre(buttons.nth(1))).y).toBe(
       (await getCentre(buttons.first())).y,
     );
+  });
+
+  test('shows an added person at their A–Z position', async ({ page, app }) => {
+    await app.launch({ path: '/label/work', scenario: 'sample' });
+    const firstCardCentre = await getCentre(
+      page.getByRole('button', { name: /^Dana Ruiz/ }),
+    );
+    await app.tapButton('Add people');
+    await page.getByRole('checkbox', { name: /^Amara Okafor/ }).tap();
+    await app.tapButton('Done');
+    await expect
+      .poll(() =>
+        getCentre(page.getByRole('button', { name: /^Amara Okafor/ })),
+      )
+      .toEqual(firstCardCentre);
   });
 
   test('mounts only the nearby cards among 10,000 contacts', async ({
