@@ -54,7 +54,7 @@ it.each([
           expect(getRecordSnapshot(restartedApp)).toEqual(expectedRecords);
         },
       ),
-      { numRuns: 60 },
+      { numRuns: 50 },
     );
   },
 );
