@@ -5,7 +5,10 @@ const typescriptEslint = require('typescript-eslint');
 
 const APP_FILES = ['index.tsx', '{app,components,lib}/**/*.{ts,tsx}'];
 
+const NO_NETWORK = 'Pinfolk makes no network calls.';
+
 const APP_IMPORT_PATTERNS = [
+  { regex: '^expo/fetch$', message: NO_NETWORK },
   {
     regex: '(^@/|/)(dev|test|bench|scripts)/',
     message: 'Production code must not import development code.',
@@ -101,6 +104,7 @@ module.exports = defineConfig([
         'error',
         {
           checkGlobalObject: true,
+          globalObjects: ['global'],
           globals: [
             'fetch',
             'XMLHttpRequest',
@@ -109,7 +113,7 @@ module.exports = defineConfig([
             'navigator',
           ].map((name) => ({
             name,
-            message: 'Pinfolk makes no network calls.',
+            message: NO_NETWORK,
           })),
         },
       ],

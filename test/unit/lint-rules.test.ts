@@ -27,6 +27,7 @@ describe.each([
   test.each([
     "fetch('https://example.com')",
     "globalThis.fetch('https://example.com')",
+    "global.fetch('https://example.com')",
     'new XMLHttpRequest()',
     "new WebSocket('wss://example.com')",
     "new EventSource('https://example.com')",
@@ -47,6 +48,14 @@ describe.each([
   ])('%s, missing or slow in Hermes, is rejected', async (code) => {
     expect(await findViolatedRules(code, filePath)).toContain(
       'no-restricted-properties',
+    );
+  });
+
+  test('importing expo/fetch is rejected', async () => {
+    const code = "import { fetch } from 'expo/fetch';";
+
+    expect(await findViolatedRules(code, filePath)).toContain(
+      '@typescript-eslint/no-restricted-imports',
     );
   });
 
