@@ -34,7 +34,7 @@ export const COLLECTION_NAMES: readonly CollectionName[] = [
 ];
 
 /** The id of the single record in the `settings` collection. */
-export const SETTINGS_ID = 'settings';
+const SETTINGS_ID = 'settings';
 
 interface CollectionDefinition<StoredRecord> {
   schema: z.ZodType<StoredRecord>;
