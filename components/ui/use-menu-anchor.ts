@@ -12,7 +12,7 @@ export function useMenuAnchor() {
     /** Undefined while the menu is closed. */
     anchor,
     openMenu: () =>
-      anchorRef.current?.measureInWindow((x, y, width, height) =>
+      anchorRef.current?.measure((_x, _y, width, height, x, y) =>
         setAnchor({ x, y, width, height }),
       ),
     closeMenu: () => setAnchor(undefined),

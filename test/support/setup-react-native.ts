@@ -18,9 +18,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// The preset's View never calls back from measureInWindow, so no menu would open.
-require('react-native').View.prototype.measureInWindow = (callback) =>
-  callback(16, 120, 44, 44);
+// The preset's View never calls back from measure, so no menu would open.
+require('react-native').View.prototype.measure = (callback) =>
+  callback(0, 0, 44, 44, 16, 120);
 
 beforeEach(() => {
   jest.spyOn(console, 'error').mockImplementation((...values) => {
