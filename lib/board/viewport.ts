@@ -103,6 +103,19 @@ export function centreViewport(
   );
 }
 
+export function panViewport(
+  viewport: Viewport,
+  change: Point,
+  size: Size,
+): Viewport {
+  'worklet';
+  const { scale, offsetX, offsetY } = viewport;
+  return clampViewport(
+    { scale, offsetX: offsetX + change.x, offsetY: offsetY + change.y },
+    size,
+  );
+}
+
 /** Multiplies the scale by `factor` and keeps the canvas point under `focalPoint` fixed. */
 export function zoomViewport(
   viewport: Viewport,

@@ -69,6 +69,7 @@ export const MATERIAL_COLOURS = {
   woodControl: 'rgba(28, 13, 3, 0.38)',
   woodControlBorder: 'rgba(255, 236, 205, 0.12)',
   cork: '#C6955A',
+  minimap: 'rgba(52, 29, 12, 0.88)',
   sheetBackdrop: '#2B190D',
   pinOutline: '#A32A17',
   gloss: '#FFFFFF',

@@ -23,6 +23,8 @@ import {
 import { showNotice } from '@/lib/state/toasts';
 import { commitUndoableChanges, revertUndoEntry } from '@/lib/state/undo';
 
+const NUDGE_DISTANCE = 50;
+
 /**
  * Moves the card to `position`, clamped to the canvas, above all other cards.
  * Ignores a non-finite `position`: JSON stores it as null, which fails validation.
@@ -115,6 +117,21 @@ function revealCards(app: Application, cards: readonly Contact[]): void {
   ) {
     centreViewportOnCard(app, firstCard);
   }
+}
+
+/** Moves the card one step along the unit vector `direction` and keeps it in view. */
+export function nudgeCard(
+  app: Application,
+  contactId: string,
+  direction: Point,
+): void {
+  const contact = app.state.getState().contacts.get(contactId);
+  if (!contact) return;
+  moveCard(app, contactId, {
+    x: contact.x + direction.x * NUDGE_DISTANCE,
+    y: contact.y + direction.y * NUDGE_DISTANCE,
+  });
+  revealCards(app, selectContactsByIds(app.state.getState(), [contactId]));
 }
 
 /** Reverts the latest board action that still has an effect, and brings it into view. */
