@@ -9,6 +9,7 @@ import {
   BROWSER_SERVICES,
   emulateMultilineInputs,
 } from '@/dev/browser-services';
+import { suppressCanvasMouseEvents } from '@/dev/browser-touch';
 import { createFakeAddressBook } from '@/dev/fake-address-book';
 import { applyScenario } from '@/dev/scenarios';
 import { createNativeServices } from '@/lib/device/native-services';
@@ -27,5 +28,7 @@ const services = applyScenario(parameters, {
   ...(isBrowser && BROWSER_SERVICES),
   addressBook: createFakeAddressBook({ permission: 'granted' }),
 });
+
+if (isBrowser) suppressCanvasMouseEvents();
 
 registerRootComponent(() => <AppRoot services={services} />);

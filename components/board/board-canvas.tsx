@@ -1,0 +1,100 @@
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+
+import type { ViewportControl } from '@/components/board/animated-viewport';
+import { BoardCard } from '@/components/board/board-card';
+import type { CardDrag } from '@/components/board/card-drag';
+import { useBoardGesture } from '@/components/board/use-board-gesture';
+import { usePulsedContactId } from '@/components/board/use-card-pulse';
+import { useMountedCards } from '@/components/board/use-mounted-cards';
+import { CorkTexture } from '@/components/ui/cork-texture';
+import { useNavigator } from '@/components/ui/use-navigator';
+import { CANVAS_HEIGHT, CANVAS_WIDTH } from '@/lib/board/geometry';
+import { useAppState } from '@/lib/state/application-context';
+import { selectPinnedContacts } from '@/lib/state/selectors';
+
+/** Reanimated's advised limit of simultaneously animated views on low-end Android. */
+const MAX_ANIMATED_CARD_COUNT = 100;
+
+interface BoardCanvasProps extends ViewportControl {
+  /** The cards that match the search, or undefined when nothing is searched for. */
+  matchIds: readonly string[] | undefined;
+  currentMatchId: string | undefined;
+  onOpenMenu: (contactId: string) => void;
+}
+
+export function BoardCanvas({
+  animatedViewport,
+  saveViewport,
+  matchIds,
+  currentMatchId,
+  onOpenMenu,
+}: BoardCanvasProps) {
+  const { openContact } = useNavigator();
+  const drag = useSharedValue<CardDrag | undefined>(undefined);
+  const mountedCards = useMountedCards(animatedViewport, drag);
+  const pulsedContactId = usePulsedContactId();
+  const isAnimated = useAppState(
+    (state) => selectPinnedContacts(state).length <= MAX_ANIMATED_CARD_COUNT,
+  );
+  const gesture = useBoardGesture({
+    animatedViewport,
+    saveViewport,
+    drag,
+    mountedCards,
+    raisedContactId: currentMatchId,
+    onTapCard: openContact,
+    onLongPressCard: onOpenMenu,
+  });
+  const { offsetX, offsetY, scale } = animatedViewport;
+  const canvasStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: offsetX.get() },
+      { translateY: offsetY.get() },
+      { scale: scale.get() },
+    ],
+  }));
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <Animated.View
+          testID="board-canvas"
+          style={[styles.canvas, canvasStyle]}
+        >
+          <CorkTexture width={CANVAS_WIDTH} height={CANVAS_HEIGHT} />
+          {mountedCards.map((contact) => (
+            <BoardCard
+              key={contact.id}
+              contact={contact}
+              drag={drag}
+              isAnimated={isAnimated}
+              isPulsing={contact.id === pulsedContactId}
+              isRaised={contact.id === currentMatchId}
+              isDimmed={matchIds?.includes(contact.id) === false}
+              onOpen={openContact}
+              onOpenMenu={onOpenMenu}
+            />
+          ))}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Centred in the viewport, so that the offsets and the scale share one origin.
+  canvas: {
+    position: 'absolute',
+    left: '50%',
+    top: '50%',
+    width: CANVAS_WIDTH,
+    height: CANVAS_HEIGHT,
+    marginLeft: -CANVAS_WIDTH / 2,
+    marginTop: -CANVAS_HEIGHT / 2,
+  },
+});
