@@ -9,6 +9,7 @@ import { eraseAllData } from '@/lib/state/actions/data-actions';
 import { importContacts } from '@/lib/state/actions/import-actions';
 import * as labelActions from '@/lib/state/actions/label-actions';
 import * as memoActions from '@/lib/state/actions/memo-actions';
+import { saveMemoDraft } from '@/lib/state/actions/memo-draft-actions';
 import * as pinActions from '@/lib/state/actions/pin-actions';
 import * as settingsActions from '@/lib/state/actions/settings-actions';
 import * as viewportActions from '@/lib/state/actions/viewport-actions';
@@ -161,6 +162,11 @@ export const EDIT_ACTIONS: RandomActions = {
         contactId: source.pickContactId(),
       },
     ),
+  saveAndRevertMemoDraft: (app, { pickMemoId, pickText, pickColour }) => {
+    const fields = { text: pickText(), colour: pickColour() };
+    const revertDraft = saveMemoDraft(app, pickMemoId(), fields);
+    revertDraft?.();
+  },
   setMemoDone: (app, { pickMemoId, getBoolean }) =>
     memoActions.setMemoDone(app, pickMemoId(), getBoolean(0.5)),
   setViewport: (app, { pickItem, pickCoordinate }) =>
