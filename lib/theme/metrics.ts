@@ -11,6 +11,7 @@ export const SHADOWS = {
   paper: '0 1px 1px rgba(43, 22, 4, 0.3), 0 5px 9px rgba(43, 22, 4, 0.24)',
   draggedPaper: '4px 18px 22px rgba(43, 22, 4, 0.45)',
   row: '0 1px 2px rgba(43, 22, 4, 0.16)',
+  drawer: '0 -2px 12px rgba(43, 22, 4, 0.14)',
   floating: '0 6px 20px rgba(24, 12, 2, 0.3)',
   frame:
     'inset 0 0 0 1px rgba(43, 22, 4, 0.7), inset 0 3px 10px rgba(43, 22, 4, 0.6)',
