@@ -64,7 +64,7 @@ export function DoneDrawer({
       </Touchable>
       <Animated.View style={[styles.body, bodyStyle]}>
         {isExpanded && (
-          <View style={{ height: listHeight }}>
+          <View style={[styles.list, { height: listHeight }]}>
             <FlashList
               data={doneMemos}
               keyExtractor={(memo) => memo.id}
@@ -98,7 +98,7 @@ const useStyles = createThemedStyles((colours) => ({
     borderBottomWidth: 0,
     borderColor: colours.border,
     backgroundColor: colours.surface,
-    boxShadow: SHADOWS.floating,
+    boxShadow: SHADOWS.drawer,
   },
   header: {
     height: DRAWER_HEADER_HEIGHT,
@@ -109,10 +109,10 @@ const useStyles = createThemedStyles((colours) => ({
   },
   title: { flex: 1 },
   body: { overflow: 'hidden' },
+  list: { borderTopWidth: 1, borderColor: colours.border },
   emptyMessage: {
-    padding: 20,
-    borderTopWidth: 1,
-    borderColor: colours.border,
+    paddingHorizontal: 20,
+    paddingVertical: 16,
     textAlign: 'center',
   },
 }));

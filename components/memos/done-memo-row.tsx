@@ -14,8 +14,6 @@ import { PAPER_PALETTES } from '@/lib/theme/colours';
 import { MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
 import { createThemedStyles } from '@/lib/theme/theme';
 
-export const DONE_ROW_MIN_HEIGHT = 62;
-
 interface DoneMemoRowProps {
   memo: Memo;
   onReopen: (memoId: string) => void;
@@ -73,13 +71,13 @@ export function DoneMemoRow({ memo, onReopen }: DoneMemoRowProps) {
 
 const useStyles = createThemedStyles((colours) => ({
   row: {
-    minHeight: DONE_ROW_MIN_HEIGHT,
+    minHeight: 62,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
     paddingHorizontal: 8,
     paddingVertical: 8,
-    borderTopWidth: 1,
+    borderBottomWidth: 1,
     borderColor: colours.border,
   },
   button: {

@@ -19,7 +19,7 @@ import {
   FoldingMemo,
   SHRINK_DURATION_MS,
 } from '@/components/memos/folding-memo';
-import { MemoSquare } from '@/components/memos/memo-square';
+import { MemoPlaceholder, MemoSquare } from '@/components/memos/memo-square';
 import type { MemoFolds } from '@/components/memos/use-memo-folds';
 import { useNavigator } from '@/components/ui/use-navigator';
 import { getGridMemos } from '@/lib/memos/memo-folds';
@@ -93,19 +93,21 @@ export function MemoGrid({
   function renderMemo({ item: memo }: { item: Memo }) {
     const isFolding = folds.some((fold) => fold.memo.id === memo.id);
     return (
-      <View
-        collapsable={false}
-        style={[styles.cell, isFolding && styles.foldingCell]}
-      >
-        <MemoSquare
-          memo={memo}
-          layout={layout}
-          isDone={isFolding}
-          onDoneChange={(isDone) =>
-            isDone ? startFold(memo) : reopenMemo(memo.id)
-          }
-          onPress={() => openMemo(memo.id)}
-        />
+      <View style={styles.cell}>
+        {isFolding ? (
+          <MemoPlaceholder
+            memo={memo}
+            layout={layout}
+            onReopen={() => reopenMemo(memo.id)}
+          />
+        ) : (
+          <MemoSquare
+            memo={memo}
+            layout={layout}
+            onComplete={() => startFold(memo)}
+            onPress={() => openMemo(memo.id)}
+          />
+        )}
       </View>
     );
   }
@@ -163,7 +165,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: MEMO_MARGIN.horizontal,
     paddingBottom: MEMO_MARGIN.bottom,
   },
-  // FoldingMemo draws the square, and this one still takes the tap that un-ticks it.
-  // iOS skips a view with an opacity below 0.01 in hit testing.
-  foldingCell: { opacity: 0.011 },
 });

@@ -39,7 +39,9 @@ export function MemoContent({ memo, layout }: MemoContentProps) {
       </Text>
       {contactName && (
         <View style={styles.footer}>
-          <Icon icon={User} size={13} colour="onPaperMuted" />
+          <View>
+            <Icon icon={User} size={13} colour="onPaperMuted" />
+          </View>
           <Text
             variant="detail"
             colour="onPaperMuted"
@@ -78,16 +80,14 @@ export function MemoPaper({
 }
 
 interface MemoSquareProps extends MemoContentProps {
-  isDone: boolean;
-  onDoneChange: (isDone: boolean) => void;
+  onComplete: () => void;
   onPress: () => void;
 }
 
 export function MemoSquare({
   memo,
   layout,
-  isDone,
-  onDoneChange,
+  onComplete,
   onPress,
 }: MemoSquareProps) {
   return (
@@ -99,8 +99,8 @@ export function MemoSquare({
         <Checkbox
           label={memo.text}
           variant="onPaper"
-          isChecked={isDone}
-          onChange={onDoneChange}
+          isChecked={false}
+          onChange={onComplete}
         />
       }
     >
@@ -112,6 +112,29 @@ export function MemoSquare({
         <MemoContent memo={memo} layout={layout} />
       </Touchable>
     </MemoPaper>
+  );
+}
+
+interface MemoPlaceholderProps extends MemoContentProps {
+  onReopen: () => void;
+}
+
+/** Fills the cell of a folding memo. Only its invisible check box takes a tap. */
+export function MemoPlaceholder({
+  memo,
+  layout: { width, height },
+  onReopen,
+}: MemoPlaceholderProps) {
+  return (
+    <View style={{ width, height }}>
+      <Touchable
+        role="checkbox"
+        aria-label={memo.text}
+        aria-checked
+        onPress={onReopen}
+        style={styles.checkbox}
+      />
+    </View>
   );
 }
 

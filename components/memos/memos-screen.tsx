@@ -8,7 +8,6 @@ import {
   DoneDrawer,
   DRAWER_HEADER_HEIGHT,
 } from '@/components/memos/done-drawer';
-import { DONE_ROW_MIN_HEIGHT } from '@/components/memos/done-memo-row';
 import { MemoGrid } from '@/components/memos/memo-grid';
 import { useMemoFolds } from '@/components/memos/use-memo-folds';
 import { Button } from '@/components/ui/button';
@@ -23,7 +22,8 @@ import { formatNumber } from '@/lib/text/format-count';
 
 /** The largest part of the window's height that the drawer's list takes. */
 const MAX_DONE_LIST_RATIO = 0.42;
-const MIN_DONE_ROW_COUNT = 2;
+/** Two lines of text and a name, at the default font size. */
+const MAX_DONE_ROW_HEIGHT = 86;
 
 const NO_MEMOS_CONTENT = {
   icon: StickyNote,
@@ -49,9 +49,7 @@ export function MemosScreen() {
 
   const hasMemos = openMemos.length + doneMemos.length > 0;
   const doneListHeight = Math.min(
-    Math.max(doneMemos.length, MIN_DONE_ROW_COUNT) *
-      DONE_ROW_MIN_HEIGHT *
-      fontScale,
+    Math.max(doneMemos.length, 1) * MAX_DONE_ROW_HEIGHT * fontScale,
     height * MAX_DONE_LIST_RATIO,
   );
   const drawerHeight = hasMemos
