@@ -1,0 +1,49 @@
+import * as fc from 'fast-check';
+
+import {
+  getGridMemos,
+  releaseGridCell,
+  type MemoFold,
+} from '@/lib/memos/memo-folds';
+import { buildMemo } from '@/test/support/record-factories';
+
+const MEMOS = Array.from({ length: 6 }, () => buildMemo());
+const tickOrderArbitrary = fc.shuffledSubarray(MEMOS, { minLength: 1 });
+
+function tickMemos(tickedMemos: typeof MEMOS) {
+  const folds: MemoFold[] = tickedMemos.map((memo) => ({
+    memo,
+    origin: { x: 0, y: 0 },
+    gridIndex: MEMOS.indexOf(memo),
+  }));
+  return {
+    folds,
+    openMemos: MEMOS.filter((memo) => !tickedMemos.includes(memo)),
+  };
+}
+
+it('keeps every memo in its cell while corners fold', () => {
+  fc.assert(
+    fc.property(tickOrderArbitrary, (tickedMemos) => {
+      const { folds, openMemos } = tickMemos(tickedMemos);
+      expect(getGridMemos(openMemos, folds)).toEqual(MEMOS);
+    }),
+  );
+});
+
+it('keeps the order of the other memos when one cell is released', () => {
+  fc.assert(
+    fc.property(tickOrderArbitrary, (tickedMemos) => {
+      const { folds, openMemos } = tickMemos(tickedMemos);
+      const releasedId = tickedMemos[0].id;
+      expect(
+        getGridMemos(openMemos, releaseGridCell(folds, releasedId)),
+      ).toEqual(MEMOS.filter(({ id }) => id !== releasedId));
+    }),
+  );
+});
+
+it('ignores the release of a memo that has no fold', () => {
+  const { folds } = tickMemos([MEMOS[2]]);
+  expect(releaseGridCell(folds, MEMOS[0].id)).toBe(folds);
+});
