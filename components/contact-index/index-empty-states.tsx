@@ -102,7 +102,7 @@ export function NoListedContacts({
       message={
         filters.isBirthdaysOnly
           ? 'Everyone with a birthday on their card is already pinned.'
-          : 'People you unpin or import will wait here.'
+          : 'Anyone you unpin will show here.'
       }
     >
       {clearButton}

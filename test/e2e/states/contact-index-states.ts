@@ -69,6 +69,9 @@ export const CONTACT_INDEX_STATES: ScreenState[] = [
   createState('empty', {}),
   createState('full', SAMPLE),
   createState('other-scripts', OTHER_SCRIPTS),
+  createState('scrolled', SAMPLE, ({ touch }) =>
+    touch.drag({ x: 150, y: 480 }, { x: 150, y: 230 }),
+  ),
   createState('rail', SAMPLE, holdRail),
   createState('large', { scenario: 'large' }, holdRail),
   createState('menu', SAMPLE, openMenu),
