@@ -3,20 +3,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { IndexChips } from '@/components/contact-index/index-chips';
 import {
-  NoContacts,
-  NoListedContacts,
-} from '@/components/contact-index/index-empty-states';
-import {
   IndexHeader,
   SelectionHeader,
 } from '@/components/contact-index/index-header';
 import { IndexList } from '@/components/contact-index/index-list';
+import { NoListedContacts } from '@/components/contact-index/no-listed-contacts';
 import { SelectionBar } from '@/components/contact-index/selection-bar';
 import {
   useListedEntries,
   type IndexFilters,
 } from '@/components/contact-index/use-listed-entries';
 import { useSelection } from '@/components/contact-index/use-selection';
+import { NoContacts } from '@/components/person-list/no-contacts';
 import { useSearchQuery } from '@/components/person-list/use-search-query';
 import { SearchField } from '@/components/ui/search-field';
 import { TabScreen } from '@/components/ui/tab-screen';

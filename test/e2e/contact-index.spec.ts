@@ -126,6 +126,39 @@ test('a bulk recolour survives a restart', async ({ app, page, touch }) => {
   ]);
 });
 
+test('a label made during a selection can be chosen at once', async ({
+  app,
+  page,
+  touch,
+}) => {
+  await app.launch({
+    path: '/contacts',
+    records: { contacts: [buildContact()] },
+  });
+  await touch.longPress(await getCentre(getRow(page, 'Dana Ruiz')));
+  await app.tapButton('Label');
+  await app.tapButton('New label');
+  await page.getByRole('textbox', { name: /name/i }).fill('Choir');
+  await app.tapButton('Save');
+  await app.tapButton('Choir');
+  await expect(page.getByText('Dana Ruiz added to Choir')).toBeVisible();
+});
+
+test('a contact added from the Index starts unpinned', async ({
+  app,
+  page,
+}) => {
+  await app.launch({ path: '/contacts' });
+  await app.tapButton('Add');
+  await page
+    .getByRole('textbox', { name: 'Name', exact: true })
+    .fill('Dana Ruiz');
+  await page.goBack();
+  await expect(
+    page.getByRole('switch', { name: 'Pin Dana Ruiz' }),
+  ).not.toBeChecked();
+});
+
 test('a toast stays above the selection bar', async ({ app, page, touch }) => {
   await app.launch(SAMPLE);
   await page.getByRole('switch', { name: 'Pin Åsa Berg' }).tap();

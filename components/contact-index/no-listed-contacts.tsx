@@ -1,9 +1,6 @@
-import BookUser from 'lucide-react-native/icons/book-user';
 import Cake from 'lucide-react-native/icons/cake';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
-import Download from 'lucide-react-native/icons/download';
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import Plus from 'lucide-react-native/icons/plus';
 
 import {
   useListedEntries,
@@ -12,34 +9,9 @@ import {
 import { NoSearchResults } from '@/components/person-list/no-search-results';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { useNavigator } from '@/components/ui/use-navigator';
 import type { DirectoryEntry } from '@/lib/contacts/contact-directory';
 import { searchEntries } from '@/lib/search/search-entries';
 import { formatCount } from '@/lib/text/format-count';
-
-export function NoContacts() {
-  const { openNewContact, openImport } = useNavigator();
-  return (
-    <EmptyState
-      icon={BookUser}
-      colour="sky"
-      title="No contacts yet"
-      message="Add someone by hand, or bring people in from your phone."
-    >
-      <Button
-        title="Add contact"
-        icon={Plus}
-        onPress={() => openNewContact()}
-      />
-      <Button
-        title="Import from phone"
-        icon={Download}
-        variant="secondary"
-        onPress={openImport}
-      />
-    </EmptyState>
-  );
-}
 
 interface NoListedContactsProps {
   /** Every contact, before the search and the filters. */
