@@ -58,11 +58,13 @@ export function TextField({
   const { label, icon, multiline = true, ...inputProps } = FIELD_OPTIONS[field];
   const { maxLength, isMultiline: allowsLineBreaks = false } =
     getFieldConstraints(field);
-  const { lineHeight, getTextStyle } = useLineMetrics();
+  const { lineHeight, hasCaptionColumn, getTextStyle } = useLineMetrics();
   const { fontSize } = getTextStyle(value === '' ? 'body' : 'field');
   const visibleHeight = useWindowDimensions().height * VISIBLE_HEIGHT_RATIO;
-  const maxHeight =
-    Math.max(1, Math.floor(visibleHeight / lineHeight)) * lineHeight;
+  const captionLineCount = hasCaptionColumn ? 0 : 1;
+  const maxLineCount =
+    Math.floor(visibleHeight / lineHeight) - captionLineCount;
+  const maxHeight = Math.max(1, maxLineCount) * lineHeight;
 
   const [isFocused, setIsFocused] = useState(false);
   const [isWarningShown, setIsWarningShown] = useState(false);

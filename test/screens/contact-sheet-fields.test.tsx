@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, ScrollView, View } from 'react-native';
 
 import { press, typeText } from '@/test/support/render-app';
 import {
@@ -34,6 +35,20 @@ describe('the text fields', () => {
     await typeText(label, 'a'.repeat(length));
     expect(screen.getByText(expectedCount)).toBeVisible();
   });
+});
+
+it('the focused field scrolls to the top when the keyboard opens', async () => {
+  await renderContactSheet();
+  const notes = screen.getByLabelText('Notes');
+  const field = screen.UNSAFE_getByProps({ field: 'notes' }).findByType(View);
+  fireEvent(field, 'layout', { nativeEvent: { layout: { y: 400 } } });
+  fireEvent(notes, 'focus');
+  act(() =>
+    DeviceEventEmitter.emit('keyboardDidShow', {
+      endCoordinates: { height: 260, screenY: 308 },
+    }),
+  );
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 400 });
 });
 
 describe('a malformed email', () => {
