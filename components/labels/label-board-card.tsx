@@ -20,6 +20,8 @@ import { MIN_TOUCH_SIZE, PILL_RADIUS, SHADOWS } from '@/lib/theme/metrics';
 
 /** How far the remove button's target extends above and to the right of the card. */
 export const BUTTON_OVERHANG = 16;
+/** The vertical distance between two cards. */
+export const ROW_GAP = 24;
 
 interface LabelBoardCardProps {
   contact: Contact;
@@ -76,7 +78,7 @@ const styles = StyleSheet.create({
   cell: {
     paddingTop: BUTTON_OVERHANG,
     paddingRight: BUTTON_OVERHANG,
-    paddingBottom: 8,
+    paddingBottom: ROW_GAP - BUTTON_OVERHANG,
     paddingLeft: CARD_GAP - BUTTON_OVERHANG,
   },
   card: { position: 'absolute', transformOrigin: 'top left' },

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
-import { useWindowDimensions } from 'react-native';
+import { FlatList, useWindowDimensions } from 'react-native';
 import { useThrottledCallback } from 'use-debounce';
 
 import {
   BUTTON_OVERHANG,
+  ROW_GAP,
   LabelBoardCard,
 } from '@/components/labels/label-board-card';
 import { FRAME_WIDTH } from '@/components/ui/framed-screen';
@@ -15,6 +15,9 @@ import { selectLabelContactIds } from '@/lib/state/selectors';
 import { useDirectoryEntries } from '@/lib/state/use-directory';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
+const TOP_PADDING = 16;
+/** In screen heights. */
+const WINDOW_SIZE = 5;
 
 interface LabelBoardGridProps {
   label: Label;
@@ -22,11 +25,12 @@ interface LabelBoardGridProps {
   bottomInset: number;
 }
 
-/** The cards of a label's people, in A–Z rows. */
+/** The cards of a label's people, in A–Z rows of a fixed height, so none is measured. */
 export function LabelBoardGrid({ label, bottomInset }: LabelBoardGridProps) {
   const app = useApplication();
   const window = useWindowDimensions();
   const layout = getLabelBoardLayout(window.width - 2 * FRAME_WIDTH);
+  const rowHeight = layout.cardHeight + ROW_GAP;
   const contacts = useAppState((state) => state.contacts);
   const contactIds = new Set(
     useAppState((state) => selectLabelContactIds(state, label.id)),
@@ -42,7 +46,9 @@ export function LabelBoardGrid({ label, bottomInset }: LabelBoardGridProps) {
   );
 
   return (
-    <FlashList
+    <FlatList
+      // FlatList cannot change `numColumns` while it is mounted.
+      key={layout.columnCount}
       data={entries}
       numColumns={layout.columnCount}
       keyExtractor={({ id }) => id}
@@ -58,10 +64,15 @@ export function LabelBoardGrid({ label, bottomInset }: LabelBoardGridProps) {
           />
         );
       }}
-      // Otherwise a card that is added to the first row starts above the screen.
-      maintainVisibleContentPosition={{ disabled: true }}
+      getItemLayout={(_, rowIndex) => ({
+        index: rowIndex,
+        length: rowHeight,
+        offset: TOP_PADDING + rowIndex * rowHeight,
+      })}
+      initialNumToRender={Math.ceil(window.height / rowHeight)}
+      windowSize={WINDOW_SIZE}
       contentContainerStyle={{
-        paddingTop: 16,
+        paddingTop: TOP_PADDING,
         paddingBottom: bottomInset,
         paddingLeft: layout.margin - (CARD_GAP - BUTTON_OVERHANG),
         paddingRight: layout.margin - BUTTON_OVERHANG,

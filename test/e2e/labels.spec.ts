@@ -57,6 +57,7 @@ test.describe('the label list', () => {
     page,
     app,
     touch,
+    session,
   }) => {
     await app.launch({
       path: '/labels',
@@ -65,8 +66,20 @@ test.describe('the label list', () => {
     const { x, y } = await getHandleCentre(page, 1);
     const tabBox = await page.getByRole('tablist').boundingBox();
     await touch.start({ x, y });
-    await touch.move([{ x, y: tabBox!.y - 10 }], 30);
-    await expect(page.getByText('Label 14', { exact: true })).toBeInViewport();
+    // The list takes its direction from the velocity, which a busy machine would
+    // reduce to zero, so each move carries the timestamp of one frame.
+    let timestamp = Date.now() / 1000;
+    for (let touchY = y; touchY < tabBox!.y; touchY += 16) {
+      timestamp += 1 / 60;
+      await session.send('Input.dispatchTouchEvent', {
+        type: 'touchMove',
+        touchPoints: [{ x, y: touchY, id: 0 }],
+        timestamp,
+      });
+    }
+    await expect(
+      page.getByText('Label 7', { exact: true }),
+    ).not.toBeInViewport();
     await touch.end();
     await expect
       .poll(async () => {
@@ -164,6 +177,22 @@ test.describe('the label board', () => {
       .toEqual(firstCardCentre);
   });
 
+  test('keeps its scroll position under a contact sheet', async ({
+    page,
+    app,
+  }) => {
+    await app.launch({ path: '/label/friends', scenario: 'sample' });
+    const card = page.getByRole('button', { name: /^Priya Shah/ });
+    await page.mouse.move(195, 400);
+    await page.mouse.wheel(0, 400);
+    await expect(card).toBeInViewport({ ratio: 1 });
+    await page.waitForTimeout(500);
+    const cardCentre = await getCentre(card);
+    await card.tap();
+    await app.tapButton('Close');
+    await expect.poll(() => getCentre(card)).toEqual(cardCentre);
+  });
+
   test('mounts only the nearby cards among 10,000 contacts', async ({
     page,
     app,
@@ -175,6 +204,6 @@ test.describe('the label board', () => {
       .tap();
     const buttons = page.getByRole('button', { name: /^Take / });
     await expect(buttons.first()).toBeVisible();
-    expect(await buttons.count()).toBeLessThan(40);
+    expect(await buttons.count()).toBeLessThan(60);
   });
 });

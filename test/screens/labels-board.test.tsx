@@ -121,7 +121,7 @@ describe('Add people', () => {
     await openChecklist(['priya']);
     await press('checkbox', /^Dana Ruiz/);
     await press('button', 'Done');
-    expect(getCardNames()).toContain('Dana Ruiz');
+    expect(getCardNames()).toEqual(['Dana Ruiz', 'Priya Shah']);
   });
 
   it('lists only the people who match the search', async () => {
