@@ -204,6 +204,6 @@ test.describe('the label board', () => {
       .tap();
     const buttons = page.getByRole('button', { name: /^Take / });
     await expect(buttons.first()).toBeVisible();
-    expect(await buttons.count()).toBeLessThan(60);
+    expect(await buttons.count()).toBeLessThan(40);
   });
 });
