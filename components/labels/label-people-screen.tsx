@@ -1,16 +1,13 @@
-import Download from 'lucide-react-native/icons/download';
-import Plus from 'lucide-react-native/icons/plus';
-import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LabelHeading } from '@/components/labels/label-heading';
 import { LabelNotFoundScreen } from '@/components/labels/label-not-found-screen';
+import { NoContacts } from '@/components/person-list/no-contacts';
 import { PersonList } from '@/components/person-list/person-list';
 import { PersonRow } from '@/components/person-list/person-row';
 import { useSearchQuery } from '@/components/person-list/use-search-query';
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
 import { SheetHeader } from '@/components/ui/sheet-header';
 import { SheetScreen } from '@/components/ui/sheet-screen';
 import { useNavigator } from '@/components/ui/use-navigator';
@@ -48,30 +45,6 @@ function ChecklistRow({
           : addContactsToLabel(app, [contactId], labelId)
       }
     />
-  );
-}
-
-function NoContacts() {
-  const { openImport, openNewContact } = useNavigator();
-  return (
-    <EmptyState
-      icon={Users}
-      colour="sky"
-      title="No contacts yet"
-      message="Add someone or bring people in from your phone, then tick them here."
-    >
-      <Button
-        title="New contact"
-        icon={Plus}
-        onPress={() => openNewContact()}
-      />
-      <Button
-        title="Import from phone"
-        icon={Download}
-        variant="secondary"
-        onPress={openImport}
-      />
-    </EmptyState>
   );
 }
 

@@ -136,7 +136,7 @@ describe('Add people', () => {
       url: '/label/work/people',
       records: { labels },
     });
-    await press('button', 'New contact');
+    await press('button', 'Add contact');
     expect(getPathname()).toBe('/contact/new');
   });
 });
