@@ -36,3 +36,16 @@ export function emulateMultilineInputs(): void {
     { capture: true },
   );
 }
+
+/**
+ * Keeps the layout of a screen below a sheet, as a phone does. Under `display: none`, a
+ * virtualized list measures each row as 0 points high, and so renders all of them.
+ */
+export function emulateCoveredScreenLayout(): void {
+  const style = document.createElement('style');
+  style.textContent = `[aria-hidden='true'][style*='display: none'] {
+    display: flex !important;
+    visibility: hidden;
+  }`;
+  document.head.append(style);
+}

@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 import { AppRoot } from '@/components/shell/app-root';
 import {
   BROWSER_SERVICES,
+  emulateCoveredScreenLayout,
   emulateMultilineInputs,
 } from '@/dev/browser-services';
 import { suppressCanvasMouseEvents } from '@/dev/browser-touch';
@@ -21,7 +22,10 @@ const parameters = new URLSearchParams(
     : { scenario: process.env.EXPO_PUBLIC_SCENARIO ?? '' },
 );
 
-if (isBrowser) emulateMultilineInputs();
+if (isBrowser) {
+  emulateMultilineInputs();
+  emulateCoveredScreenLayout();
+}
 
 const services = applyScenario(parameters, {
   ...createNativeServices(),

@@ -36,12 +36,14 @@ test('a re-import asks once for the whole batch', async ({ app, page }) => {
   await expect(page.getByText(/people imported, 2 skipped/)).toBeVisible();
 });
 
-test('5,000 people are imported next to 10,000 stored contacts', async ({
+test('the Index stays virtualized while 5,000 people are imported', async ({
   app,
   page,
 }) => {
-  await app.launch({ path, scenario: 'large' });
+  await app.launch({ path: '/contacts', scenario: 'large' });
+  await app.tapButton('Import');
   await app.tapButton('Select all');
   await app.tapButton(/^Import [\d,]+ people/);
   await expect(page.getByText(/^[45],\d{3} people imported/)).toBeVisible();
+  expect(await page.locator('button').count()).toBeLessThan(1000);
 });
