@@ -1,7 +1,8 @@
 import { ActivityIndicator, View } from 'react-native';
 
+import { usePersonListStyles } from '@/components/person-list/person-list';
 import { Text } from '@/components/ui/text';
-import { PILL_RADIUS, SCREEN_MARGIN } from '@/lib/theme/metrics';
+import { PILL_RADIUS } from '@/lib/theme/metrics';
 import { createThemedStyles, useColour } from '@/lib/theme/theme';
 
 const LOADING_MESSAGE = 'Reading your contacts…';
@@ -10,9 +11,10 @@ const SKELETON_NAME_WIDTHS = [124, 156, 104, 142, 118, 164, 96, 134];
 /** A skeleton with the picker's layout, so that nothing moves when the list appears. */
 export function ImportLoading() {
   const styles = useStyles();
+  const listStyles = usePersonListStyles();
   const indicatorColour = useColour('primary');
   return (
-    <View style={styles.container}>
+    <View style={listStyles.container}>
       <View
         accessible
         role="progressbar"
@@ -24,7 +26,7 @@ export function ImportLoading() {
           {LOADING_MESSAGE}
         </Text>
       </View>
-      <View aria-hidden style={styles.panel}>
+      <View aria-hidden style={listStyles.panel}>
         {SKELETON_NAME_WIDTHS.map((width, index) => (
           <View key={width} style={[styles.row, { opacity: 1 - index / 9 }]}>
             <View style={styles.checkbox} />
@@ -40,12 +42,6 @@ export function ImportLoading() {
 }
 
 const useStyles = createThemedStyles((colours) => ({
-  container: {
-    flex: 1,
-    gap: 12,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingBottom: 12,
-  },
   status: {
     minHeight: 46,
     flexDirection: 'row',
@@ -54,14 +50,6 @@ const useStyles = createThemedStyles((colours) => ({
     paddingHorizontal: 16,
   },
   message: { flex: 1 },
-  panel: {
-    flexShrink: 1,
-    overflow: 'hidden',
-    borderRadius: 16,
-    borderWidth: 1,
-    borderColor: colours.border,
-    backgroundColor: colours.surface,
-  },
   row: {
     height: 62,
     flexDirection: 'row',

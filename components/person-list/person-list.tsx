@@ -22,7 +22,7 @@ interface PersonListProps {
 
 /** A search field above a virtualized list of people to choose from. */
 export function PersonList({ entries, search, renderRow }: PersonListProps) {
-  const styles = useStyles();
+  const styles = usePersonListStyles();
   const results = searchEntries(entries, search.query);
   return (
     <View style={styles.container}>
@@ -49,7 +49,7 @@ export function PersonList({ entries, search, renderRow }: PersonListProps) {
   );
 }
 
-const useStyles = createThemedStyles((colours) => ({
+export const usePersonListStyles = createThemedStyles((colours) => ({
   container: {
     flex: 1,
     gap: 12,
