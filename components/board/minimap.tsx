@@ -37,6 +37,8 @@ const MAP_SIZE = {
   height: CANVAS_HEIGHT * MAP_SCALE,
 };
 const TOAST_CLEARANCE = 68;
+/** Far enough right for the frame to clip the map, so that it takes no touch. */
+const HIDDEN_OFFSET = 200;
 const HIDE_DELAY_MS = 2000;
 const FADE_TIMING = { duration: 250, reduceMotion: ReduceMotion.Never };
 
@@ -115,7 +117,8 @@ export function Minimap(control: ViewportControl) {
 
   const mapStyle = useAnimatedStyle(() => ({
     opacity: opacity.get(),
-    display: opacity.get() > 0 ? 'flex' : 'none',
+    // Not `display`: iOS mounts no view under `none`, so the gesture could not attach.
+    transform: [{ translateX: opacity.get() > 0 ? 0 : HIDDEN_OFFSET }],
   }));
   const indicatorStyle = useAnimatedStyle(() => {
     const { x, y, width, height } = getVisibleRectangle(

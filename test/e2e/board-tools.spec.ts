@@ -43,7 +43,7 @@ test('a tap on the minimap moves the viewport there', async ({
   touch,
 }) => {
   await app.launch({ records });
-  await expect(page.getByTestId('minimap')).toBeHidden();
+  await expect(page.getByTestId('minimap')).not.toBeInViewport();
   await touch.drag({ x: 100, y: 200 }, { x: 140, y: 200 });
   const { x, y, height } = (await page.getByTestId('minimap').boundingBox())!;
   await page.touchscreen.tap(x + 10, y + height - 10);

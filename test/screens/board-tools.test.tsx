@@ -179,9 +179,15 @@ describe('the minimap', () => {
   it('shows while the board moves and hides afterwards', async () => {
     await renderBoard();
     await dragFrom({ x: 20, y: 20 }, { x: 30, y: 0 });
-    expect(getMinimap()).toHaveAnimatedStyle({ display: 'flex' });
+    expect(getMinimap()).toHaveAnimatedStyle({
+      opacity: 1,
+      transform: [{ translateX: 0 }],
+    });
     await advanceTime(3000);
-    expect(getMinimap()).toHaveAnimatedStyle({ display: 'none' });
+    expect(getMinimap()).toHaveAnimatedStyle({
+      opacity: 0,
+      transform: [{ translateX: 200 }],
+    });
   });
 
   it('moves the viewport to the point that is touched', async () => {
