@@ -22,7 +22,7 @@ export function ImportScreen() {
 
   if (entries && list && list.entries.length > 0) {
     return (
-      <SheetScreen toastOffset={IMPORT_FOOTER_HEIGHT}>
+      <SheetScreen shrinksForKeyboard toastOffset={IMPORT_FOOTER_HEIGHT}>
         <ImportPicker
           list={list}
           banner={

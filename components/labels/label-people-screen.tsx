@@ -58,7 +58,7 @@ export function LabelPeopleScreen({ labelId }: { labelId: string }) {
   if (!label) return <LabelNotFoundScreen />;
 
   return (
-    <SheetScreen>
+    <SheetScreen shrinksForKeyboard>
       <SheetHeader title="Add people">
         <Button
           title="Done"

@@ -74,7 +74,7 @@ export function MemoEditor({
   }
 
   return (
-    <SheetScreen>
+    <SheetScreen shrinksForKeyboard={isPickerOpen}>
       {isPickerOpen ? (
         <MemoContactPicker
           selectedId={contactId.value}

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { NoSearchResults } from '@/components/person-list/no-search-results';
 import type { SearchQuery } from '@/components/person-list/use-search-query';
-import { KEYBOARD_SCROLL_PROPS } from '@/components/ui/keyboard-scroll-props';
 import { SearchField } from '@/components/ui/search-field';
 import type { DirectoryEntry } from '@/lib/contacts/contact-directory';
 import { searchEntries } from '@/lib/search/search-entries';
@@ -20,7 +19,7 @@ interface PersonListProps {
   renderRow: (id: string) => ReactElement | null;
 }
 
-/** A search field above a virtualized list of people to choose from. */
+/** A search field above a virtualized list of people. Its sheet needs `shrinksForKeyboard`. */
 export function PersonList({ entries, search, renderRow }: PersonListProps) {
   const styles = usePersonListStyles();
   const results = searchEntries(entries, search.query);
@@ -41,7 +40,8 @@ export function PersonList({ entries, search, renderRow }: PersonListProps) {
             data={results}
             keyExtractor={(entry) => entry.id}
             renderItem={({ item }) => renderRow(item.id)}
-            {...KEYBOARD_SCROLL_PROPS}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
           />
         </View>
       )}

@@ -29,7 +29,7 @@ function HighlightedExcerpt({ excerpt }: Pick<SearchMatch, 'excerpt'>) {
 /** A row's first line: the name, highlighted if the match is in it. */
 export function PersonName({ text, match, style }: PersonTextProps) {
   return (
-    <Text variant="rowName" numberOfLines={1} style={style}>
+    <Text variant="rowName" numberOfLines={1} style={[styles.line, style]}>
       {match?.field === 'name' ? (
         <HighlightedExcerpt excerpt={match.excerpt} />
       ) : (
@@ -49,13 +49,20 @@ export function PersonDetail({ text, match, style }: PersonTextProps) {
     );
   if (content === undefined) return null;
   return (
-    <Text variant="detail" colour="textMuted" numberOfLines={1} style={style}>
+    <Text
+      variant="detail"
+      colour="textMuted"
+      numberOfLines={1}
+      style={[styles.line, style]}
+    >
       {content}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
+  // Keeps a right-to-left name in line with the other rows.
+  line: { textAlign: 'left' },
   highlight: {
     backgroundColor: MATERIAL_COLOURS.highlight,
     color: MATERIAL_COLOURS.onPaper,

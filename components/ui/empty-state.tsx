@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { Paper } from '@/components/ui/paper';
 import { PinHead } from '@/components/ui/pin-head';
 import { Text } from '@/components/ui/text';
+import { useKeyboardHeight } from '@/components/ui/use-keyboard-height';
 import type { PaperColour } from '@/lib/contacts/paper-colour';
 
 interface EmptyStateProps {
@@ -26,13 +27,19 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps) {
+  // Above a keyboard there is room for the text only.
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[
+        styles.content,
+        isKeyboardOpen && styles.topAligned,
+      ]}
     >
-      {icon && (
+      {icon && !isKeyboardOpen && (
         <Paper colour={colour} tilt={-5} style={styles.illustration}>
           <PinHead colour={colour} />
           <View>
@@ -60,6 +67,7 @@ const styles = StyleSheet.create({
     padding: 24,
     paddingBottom: 56,
   },
+  topAligned: { justifyContent: 'flex-start' },
   illustration: {
     width: 130,
     height: 110,

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OverlayHost } from '@/components/ui/overlay-host';
 import { ScreenStatusBar } from '@/components/ui/screen-status-bar';
 import { ToastHost } from '@/components/ui/toast-host';
+import { useKeyboardHeight } from '@/components/ui/use-keyboard-height';
 import { useNavigator } from '@/components/ui/use-navigator';
 import { MATERIAL_COLOURS } from '@/lib/theme/colours';
 import { PILL_RADIUS } from '@/lib/theme/metrics';
@@ -23,14 +24,23 @@ const SHEET_RADIUS = 24;
 interface SheetScreenProps {
   /** Height of the controls at the bottom that toasts must not cover. */
   toastOffset?: number;
-  /** A scroll view with inputs needs `KEYBOARD_SCROLL_PROPS`. */
+  /**
+   * Shrinks the sheet to the space above the keyboard on iOS too, as on Android.
+   * Without it, a scroll view with inputs needs `KEYBOARD_SCROLL_PROPS`.
+   */
+  shrinksForKeyboard?: boolean;
   children: ReactNode;
 }
 
 /** The frame of a modal route. Its children handle the bottom safe-area inset. */
-export function SheetScreen({ toastOffset = 0, children }: SheetScreenProps) {
+export function SheetScreen({
+  toastOffset = 0,
+  shrinksForKeyboard = false,
+  children,
+}: SheetScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const { closeScreen } = useNavigator();
   const closeGesture = Gesture.Fling()
     .direction(Directions.DOWN)
@@ -49,6 +59,8 @@ export function SheetScreen({ toastOffset = 0, children }: SheetScreenProps) {
         <View
           style={[
             styles.sheet,
+            IS_SYSTEM_SHEET &&
+              shrinksForKeyboard && { paddingBottom: keyboardHeight },
             !IS_SYSTEM_SHEET && [
               styles.drawnSheet,
               { marginTop: insets.top + 8 },
