@@ -60,7 +60,7 @@ export function CardContent({
         variant="cardName"
         colour="onPaper"
         numberOfLines={2}
-        style={styles.name}
+
         {...textProps}
       >
         {contact.name}
@@ -105,10 +105,10 @@ const styles = StyleSheet.create({
   content: {
     flex: 1,
     paddingHorizontal: 14,
-    paddingTop: 27,
+    paddingTop: 25,
     pointerEvents: 'none',
   },
-  name: { lineHeight: 25 },
+
   footer: {
     position: 'absolute',
     left: 14,

@@ -66,10 +66,10 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     fontSize: 22,
-    lineHeight: 26,
+    lineHeight: 30,
     textAlign: 'left',
   },
-  longName: { fontSize: 17, lineHeight: 22 },
+  longName: { fontSize: 17, lineHeight: 23 },
   count: {
     minWidth: 36,
     minHeight: 28,

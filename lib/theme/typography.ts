@@ -33,12 +33,13 @@ function createTextStyle(
   } satisfies TextStyle;
 }
 
+/** A handwriting line below 1.33 em clips the accents of capitals on iOS. */
 export const TEXT_STYLES = {
   // Titles, and everything that the user wrote.
   sheetName: createTextStyle(HANDWRITING_SEMIBOLD, 33, 44),
   screenTitle: createTextStyle(HANDWRITING_SEMIBOLD, 29, 40),
   heading: createTextStyle(HANDWRITING_SEMIBOLD, 23, 31),
-  cardName: createTextStyle(HANDWRITING_SEMIBOLD, 20, 26),
+  cardName: createTextStyle(HANDWRITING_SEMIBOLD, 20, 27),
   rowName: createTextStyle(HANDWRITING_SEMIBOLD, 18, 25),
   field: createTextStyle(HANDWRITING_MEDIUM, 17, 24),
   detail: createTextStyle(HANDWRITING_MEDIUM, 14, 20),
