@@ -41,6 +41,9 @@ export function BoardCanvas({
   const isAnimated = useAppState(
     (state) => selectPinnedContacts(state).length <= MAX_ANIMATED_CARD_COUNT,
   );
+  const hasCards = useAppState(
+    (state) => selectPinnedContacts(state).length > 0,
+  );
   const gesture = useBoardGesture({
     animatedViewport,
     saveViewport,
@@ -61,7 +64,10 @@ export function BoardCanvas({
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
+      <View
+        collapsable={false}
+        style={[StyleSheet.absoluteFill, !hasCards && styles.inert]}
+      >
         <Animated.View
           testID="board-canvas"
           style={[styles.canvas, canvasStyle]}
@@ -87,6 +93,8 @@ export function BoardCanvas({
 }
 
 const styles = StyleSheet.create({
+  // On Android, a touch on the empty state would otherwise also pan the cork below it.
+  inert: { pointerEvents: 'none' },
   // Centred in the viewport, so that the offsets and the scale share one origin.
   canvas: {
     position: 'absolute',
