@@ -4,6 +4,7 @@ import { ContactSheet } from '@/components/contact-sheet/contact-sheet';
 import { NotFoundScreen } from '@/components/shell/not-found-screen';
 import { buildNewContact } from '@/lib/state/actions/contact-actions';
 import { useApplication } from '@/lib/state/application-context';
+import { findLimitViolation, RECORD_LIMITS } from '@/lib/state/record-limits';
 
 export function ContactScreen({ contactId }: { contactId: string }) {
   const app = useApplication();
@@ -27,5 +28,16 @@ export function NewContactScreen({ isPinned }: { isPinned: boolean }) {
     ...buildNewContact(app),
     pinned: isPinned,
   }));
-  return <ContactSheet initialContact={contact} />;
+  // The Add buttons check the limit first, but a deep link does not.
+  const [limitMessage] = useState(() =>
+    findLimitViolation(RECORD_LIMITS.contacts, app.state.getState(), 1),
+  );
+  return limitMessage ? (
+    <NotFoundScreen
+      title="No room for another card"
+      message={`${limitMessage}.`}
+    />
+  ) : (
+    <ContactSheet initialContact={contact} />
+  );
 }

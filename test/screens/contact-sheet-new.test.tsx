@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildLabel } from '@/test/support/record-factories';
+import { buildLabel, buildContact } from '@/test/support/record-factories';
 import {
   advanceTime,
   press,
@@ -122,4 +122,12 @@ describe('closing a new contact without a name', () => {
     await setAppState('background');
     expect(store.getRecords('contacts')).toHaveLength(1);
   });
+});
+
+it('names the limit instead of opening a sheet for contact 20,001', async () => {
+  const contacts = Array.from({ length: 20_000 }, () => buildContact());
+  await renderApp({ records: { contacts }, url: '/contact/new' });
+  expect(
+    screen.getByText('Pinfolk holds up to 20,000 contacts.'),
+  ).toBeOnTheScreen();
 });
