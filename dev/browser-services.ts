@@ -15,6 +15,15 @@ export const BROWSER_SERVICES: Partial<Services> = {
     },
   },
   playHaptic: () => undefined,
+  screenReader: {
+    // A browser announces `role="alert"` itself.
+    announce: () => undefined,
+    moveFocus(view) {
+      if (!(view instanceof HTMLElement)) return;
+      if (!view.hasAttribute('tabindex')) view.tabIndex = -1;
+      view.focus({ preventScroll: true });
+    },
+  },
   setSystemAppearance(appearance) {
     document.documentElement.style.colorScheme =
       appearance === 'system' ? 'light dark' : appearance;

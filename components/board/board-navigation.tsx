@@ -87,7 +87,8 @@ export function BoardPositionControl() {
   return (
     <View
       accessible
-      role="slider"
+      // `role="slider"` does not set the adjustable trait on iOS.
+      accessibilityRole="adjustable"
       aria-label="Board position"
       aria-valuemin={0}
       aria-valuemax={cardCount}

@@ -1,8 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { BoardSearch } from '@/components/board/use-board-search';
 import { FloatingBar } from '@/components/ui/floating-bar';
@@ -10,6 +9,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SCREEN_HEADER_HEIGHT } from '@/components/ui/screen-header';
 import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useHardwareBack } from '@/components/ui/use-hardware-back';
 import { formatNumber } from '@/lib/text/format-count';
 import { SCREEN_MARGIN } from '@/lib/theme/metrics';
@@ -53,10 +53,7 @@ export function MatchStepper({
     matchCount === 0
       ? 'No pinned card matches'
       : `${formatNumber(matchIndex + 1)} of ${formatNumber(matchCount)}`;
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(summary),
-    [summary],
-  );
+  useAnnouncement(summary);
 
   function handleStep(step: 1 | -1) {
     Keyboard.dismiss();

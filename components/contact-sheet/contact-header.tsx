@@ -6,6 +6,7 @@ import type { DetailEdits } from '@/components/contact-sheet/use-contact-draft';
 import { CharacterCounter } from '@/components/ui/character-counter';
 import { Text } from '@/components/ui/text';
 import { TextInput } from '@/components/ui/text-input';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import {
   CONTACT_FIELD_MAX_LENGTHS,
   type Contact,
@@ -43,6 +44,11 @@ export function ContactHeader({
   onSubmit,
 }: ContactHeaderProps) {
   const { top, bottom } = PAPER_PALETTES[colour];
+  const nameHint = isNew
+    ? 'This card needs a name to be kept.'
+    : `A card needs a name, so this one stays “${storedName}”.`;
+  useAnnouncement(hasName ? undefined : nameHint);
+
   return (
     <View style={[styles.header, { backgroundColor: bottom }]}>
       {/* Joins the header to the toolbar while iOS bounces the scroll view. */}
@@ -80,10 +86,8 @@ export function ContactHeader({
           style={styles.counter}
         />
         {!hasName && (
-          <Text aria-live="polite" variant="caption" colour="onPaperMuted">
-            {isNew
-              ? 'This card needs a name to be kept.'
-              : `A card needs a name, so this one stays “${storedName}”.`}
+          <Text variant="caption" colour="onPaperMuted">
+            {nameHint}
           </Text>
         )}
       </View>

@@ -1,18 +1,15 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { createThemedStyles } from '@/lib/theme/theme';
 
 /** A warning about the control above it. Screen readers announce it. */
 export function FieldWarning({ message }: { message: string }) {
   const styles = useStyles();
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(message),
-    [message],
-  );
+  useAnnouncement(message);
   return (
     <View role="alert" style={styles.container}>
       <Icon icon={TriangleAlert} size={16} colour="warning" />

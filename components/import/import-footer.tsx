@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/button';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useKeyboardHeight } from '@/components/ui/use-keyboard-height';
 import type { ImportProgress } from '@/lib/state/actions/import-actions';
 import {
@@ -71,18 +72,22 @@ export function ImportFooter({
   const paddingBottom = 12 + (isKeyboardOpen ? 0 : insets.bottom);
   const importTitle =
     selectedCount > 0 ? `Import ${formatPersonCount(selectedCount)}` : 'Import';
+  const duplicateNote =
+    omittedDuplicateCount > 0
+      ? `${formatCount(omittedDuplicateCount, 'likely duplicate')} left unticked`
+      : undefined;
+  useAnnouncement(duplicateNote);
 
   return (
     <View style={[styles.footer, { paddingBottom }]}>
-      {omittedDuplicateCount > 0 && (
+      {duplicateNote && (
         <Text
-          aria-live="polite"
           variant="caption"
           colour="warning"
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           style={styles.note}
         >
-          {formatCount(omittedDuplicateCount, 'likely duplicate')} left unticked
+          {duplicateNote}
         </Text>
       )}
       {progress && <ProgressBar {...progress} />}

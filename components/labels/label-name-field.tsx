@@ -1,13 +1,15 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CharacterCounter } from '@/components/ui/character-counter';
 import { Text } from '@/components/ui/text';
 import { TextInput } from '@/components/ui/text-input';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { LABEL_NAME_MAX_LENGTH } from '@/lib/labels/label-schema';
 import type { LabelFields } from '@/lib/state/actions/label-actions';
 import { createThemedStyles } from '@/lib/theme/theme';
+import { TEXT_STYLES } from '@/lib/theme/typography';
 
 interface LabelNameFieldProps {
   control: Control<LabelFields>;
@@ -28,9 +30,7 @@ export function LabelNameField({
   } = useController({ control, name: 'name' });
   const errorMessage = error?.message;
 
-  useEffect(() => {
-    if (errorMessage) AccessibilityInfo.announceForAccessibility(errorMessage);
-  }, [errorMessage]);
+  useAnnouncement(errorMessage);
 
   return (
     <View style={styles.field}>
@@ -83,6 +83,10 @@ const useStyles = createThemedStyles((colours) => ({
     borderColor: colours.border,
     backgroundColor: colours.surface,
   },
-  focusedInput: { borderColor: colours.primary },
+  // A fixed font: iOS may drop a Chinese or Japanese composition when the font changes.
+  focusedInput: {
+    borderColor: colours.primary,
+    fontFamily: TEXT_STYLES.field.fontFamily,
+  },
   invalidInput: { borderColor: colours.error },
 }));

@@ -4,7 +4,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LabelDragHandle } from '@/components/labels/label-drag-handle';
 import { LabelStrip } from '@/components/labels/label-strip';
@@ -39,7 +39,7 @@ export function LabelRow({ label, index, isLast }: LabelRowProps) {
 
   function moveToIndex(toIndex: number) {
     moveLabel(app, index, toIndex);
-    AccessibilityInfo.announceForAccessibility(
+    app.services.screenReader.announce(
       `${label.name} moved to position ${toIndex + 1}`,
     );
   }

@@ -11,6 +11,7 @@ import { CharacterCounter } from '@/components/ui/character-counter';
 import { Paper } from '@/components/ui/paper';
 import { Text } from '@/components/ui/text';
 import { TextInput } from '@/components/ui/text-input';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import type { PaperColour } from '@/lib/contacts/paper-colour';
 import { MEMO_TEXT_MAX_LENGTH } from '@/lib/memos/memo-schema';
 
@@ -36,6 +37,7 @@ export function MemoTextField({
 }: MemoTextFieldProps) {
   const { height: windowHeight } = useWindowDimensions();
   const height = Math.min(PAPER_WIDTH, windowHeight * MAX_HEIGHT_RATIO);
+  useAnnouncement(errorMessage);
   return (
     <View style={styles.field}>
       {errorMessage && (

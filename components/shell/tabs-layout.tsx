@@ -3,7 +3,7 @@ import BookUser from 'lucide-react-native/icons/book-user';
 import Pin from 'lucide-react-native/icons/pin';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Tag from 'lucide-react-native/icons/tag';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { OverlayHost } from '@/components/ui/overlay-host';
@@ -12,6 +12,9 @@ import { Touchable } from '@/components/ui/touchable';
 import { PILL_RADIUS } from '@/lib/theme/metrics';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { MAX_COMPACT_FONT_SCALE } from '@/lib/theme/typography';
+
+// iOS has no trait for a tab, and would read one as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS = [
   { name: 'index', title: 'Board', icon: Pin },
@@ -30,7 +33,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             style={styles.tab}
             onPress={() => navigation.navigate(name)}

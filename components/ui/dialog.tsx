@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/button';
 import { Overlay } from '@/components/ui/overlay';
 import { Text } from '@/components/ui/text';
+import { useInitialFocus } from '@/components/ui/use-initial-focus';
 import { PANEL_RADIUS, SCREEN_MARGIN, SHADOWS } from '@/lib/theme/metrics';
 import { createThemedStyles } from '@/lib/theme/theme';
 
@@ -19,6 +20,7 @@ interface DialogProps {
 export function Dialog({ title, message, onDismiss, children }: DialogProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const initialFocus = useInitialFocus();
   return (
     <Overlay label={title} onDismiss={onDismiss} style={styles.overlay}>
       <View
@@ -31,9 +33,9 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps) {
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
         >
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
+          <View accessible role="heading" {...initialFocus}>
+            <Text variant="heading">{title}</Text>
+          </View>
           {message && <Text colour="textMuted">{message}</Text>}
           <View style={styles.controls}>{children}</View>
         </ScrollView>

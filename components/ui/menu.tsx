@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Overlay } from '@/components/ui/overlay';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useInitialFocus } from '@/components/ui/use-initial-focus';
 import { clampNumber, type Rectangle } from '@/lib/board/geometry';
 import { PANEL_RADIUS, SCREEN_MARGIN, SHADOWS } from '@/lib/theme/metrics';
 import { createThemedStyles } from '@/lib/theme/theme';
@@ -45,6 +46,7 @@ export function Menu({
   const styles = useStyles();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const initialFocus = useInitialFocus();
   const [height, setHeight] = useState<number>();
 
   const minTop = insets.top + SCREEN_MARGIN;
@@ -91,6 +93,7 @@ export function Menu({
           {items.map(({ title, icon, isDestructive, onPress }, index) => (
             <Touchable
               key={title}
+              {...(index === 0 && initialFocus)}
               style={[
                 styles.item,
                 (index > 0 || header !== undefined) && styles.separatedItem,

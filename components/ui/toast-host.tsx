@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated';
 
 import { IconButton } from '@/components/ui/icon-button';
@@ -22,7 +22,7 @@ function ToastView({ toast }: { toast: Toast }) {
   const { kind, message, action } = toast;
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    app.services.screenReader.announce(toast.message);
     if (toast.kind !== 'notice') return;
     const timeout = setTimeout(
       () => dismissToast(app, toast.kind),

@@ -1,12 +1,20 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { View } from 'react-native';
 
 import type { Rectangle } from '@/lib/board/geometry';
+import { useApplication } from '@/lib/state/application-context';
 
-/** Holds the state of a `Menu` that opens beside the view with `anchorRef`. */
+/** Holds the state of a `Menu` that opens beside `anchorRef` and returns the focus to it. */
 export function useMenuAnchor() {
   const anchorRef = useRef<View>(null);
   const [anchor, setAnchor] = useState<Rectangle>();
+  const { screenReader } = useApplication().services;
+
+  useEffect(() => {
+    const view = anchorRef.current;
+    if (anchor && view) return () => screenReader.moveFocus(view);
+  }, [anchor, screenReader]);
+
   return {
     anchorRef,
     /** Undefined while the menu is closed. */

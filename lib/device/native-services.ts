@@ -7,6 +7,7 @@ import { NativeDatePicker } from '@/lib/device/native-date-picker';
 import { playNativeHaptic } from '@/lib/device/native-haptics';
 import { nativeLinkOpener } from '@/lib/device/native-link-opener';
 import { getDeviceLocale } from '@/lib/device/native-locale';
+import { nativeScreenReader } from '@/lib/device/native-screen-reader';
 import type { Services } from '@/lib/device/services';
 import { createKeyValueStore } from '@/lib/storage/key-value-store';
 
@@ -17,6 +18,7 @@ export function createNativeServices(): Services {
     linkOpener: nativeLinkOpener,
     DatePicker: NativeDatePicker,
     playHaptic: playNativeHaptic,
+    screenReader: nativeScreenReader,
     setSystemAppearance: (appearance) =>
       Appearance.setColorScheme(
         appearance === 'system' ? 'unspecified' : appearance,

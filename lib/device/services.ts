@@ -2,6 +2,7 @@ import type { AddressBook } from '@/lib/device/address-book';
 import type { DatePicker } from '@/lib/device/date-picker';
 import type { PlayHaptic } from '@/lib/device/haptics';
 import type { LinkOpener } from '@/lib/device/link-opener';
+import type { ScreenReader } from '@/lib/device/screen-reader';
 import type { AppearancePreference } from '@/lib/settings/settings-schema';
 import type { Store } from '@/lib/storage/store';
 
@@ -12,6 +13,7 @@ export interface Services {
   linkOpener: LinkOpener;
   DatePicker: DatePicker;
   playHaptic: PlayHaptic;
+  screenReader: ScreenReader;
   /** Applies `appearance` to system-drawn controls: keyboard, pickers, dialogs. */
   setSystemAppearance: (appearance: AppearancePreference) => void;
   /** A BCP 47 language tag that `Intl` accepts. */

@@ -25,6 +25,7 @@ import {
 } from '@/test/support/record-factories';
 import {
   advanceTime,
+  openTab,
   press,
   renderApp,
   typeText,
@@ -37,11 +38,11 @@ function getHeading(name: string) {
 it('a fresh install shows four empty states and stores nothing', async () => {
   const { store } = await renderApp();
   expect(getHeading('Pin people here')).toBeOnTheScreen();
-  await press('tab', 'Index');
+  await openTab('Index');
   expect(getHeading('No contacts yet')).toBeOnTheScreen();
-  await press('tab', 'Labels');
+  await openTab('Labels');
   expect(getHeading('No labels yet')).toBeOnTheScreen();
-  await press('tab', 'Memos');
+  await openTab('Memos');
   expect(getHeading('No memos')).toBeOnTheScreen();
   expect(COLLECTION_NAMES.flatMap((name) => store.getRecords(name))).toEqual(
     [],
@@ -57,7 +58,7 @@ it('a contact added on the Board is at its centre and pinned in the Index', asyn
     x: expect.closeTo(183),
     y: expect.closeTo(320),
   });
-  await press('tab', 'Index');
+  await openTab('Index');
   expect(screen.getAllByRole('heading', { name: 'D' })[0]).toBeOnTheScreen();
   expect(screen.getByRole('switch', { name: 'Pin Dana Ruiz' })).toBeChecked();
 });
@@ -100,7 +101,7 @@ it('a card recoloured and removed by its menu is mint and unpinned in the Index'
   await press('radio', 'Mint');
   await press('button', 'Remove from board');
   expect(queryCard('Dana Ruiz')).toBeNull();
-  await press('tab', 'Index');
+  await openTab('Index');
   expect(
     screen.getByRole('button', { name: 'Dana Ruiz, Mint paper' }),
   ).toBeOnTheScreen();
@@ -150,7 +151,7 @@ it('a ticked memo is in the Done drawer and done on the contact sheet', async ()
   await press('checkbox', 'Send the floor plan');
   await advanceTime(ANIMATION_SETTLE_MS);
   expect(screen.getByRole('button', { name: 'Done (1)' })).toBeOnTheScreen();
-  await press('tab', 'Board');
+  await openTab('Board');
   await tapCard('Dana Ruiz');
   expect(
     screen.getByRole('checkbox', { name: 'Send the floor plan' }),
@@ -189,11 +190,11 @@ it('deleting a contact lowers its label count and keeps its memo unlinked', asyn
   await tapCard('Dana Ruiz');
   await press('button', 'Delete contact');
   await press('button', 'Delete');
-  await press('tab', 'Labels');
+  await openTab('Labels');
   expect(
     screen.getByRole('button', { name: 'Work, 0 people' }),
   ).toBeOnTheScreen();
-  await press('tab', 'Memos');
+  await openTab('Memos');
   expect(
     screen.getByRole('checkbox', { name: 'Send the floor plan' }),
   ).toBeOnTheScreen();

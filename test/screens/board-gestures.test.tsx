@@ -214,7 +214,7 @@ describe('with a screen reader', () => {
       buildPinnedContact({ name: 'Omar Pell', x: 0, y: 0 }),
     ]);
     await performAction(
-      screen.getByRole('slider', { name: 'Board position' }),
+      screen.getByRole('adjustable', { name: 'Board position' }),
       'increment',
     );
     expect(queryCard('Omar Pell')).toBeOnTheScreen();

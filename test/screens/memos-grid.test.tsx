@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { buildContact, buildMemo } from '@/test/support/record-factories';
-import { advanceTime, press, renderApp } from '@/test/support/render-app';
+import {
+  advanceTime,
+  openTab,
+  press,
+  renderApp,
+} from '@/test/support/render-app';
 
 const ANIMATION_TIMEOUT_MS = 600;
 const MID_FOLD_MS = 100;
@@ -127,9 +132,9 @@ describe('ticking', () => {
   it('completes when the tab changes in mid-fold', async () => {
     await renderMemos();
     await press('checkbox', 'Buy stamps');
-    await press('tab', 'Labels');
+    await openTab('Labels');
     await advanceTime(ANIMATION_TIMEOUT_MS);
-    await press('tab', 'Memos');
+    await openTab('Memos');
     expect(screen.getByRole('button', { name: 'Done (1)' })).toBeVisible();
     expect(screen.queryByRole('checkbox', { name: 'Buy stamps' })).toBeNull();
   });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { UnsupportedFormatError } from '@/lib/storage/storage-errors';
 import { createMemoryStore } from '@/test/support/memory-store';
 import { buildPinnedContact } from '@/test/support/record-factories';
-import { press, renderApp } from '@/test/support/render-app';
+import { openTab, press, queryTab, renderApp } from '@/test/support/render-app';
 
 async function renderWithFailedRead(error?: Error) {
   const store = createMemoryStore({ contacts: [buildPinnedContact()] });
@@ -17,7 +17,7 @@ describe('a failed load', () => {
     expect(
       screen.getByRole('heading', { name: "Couldn't open your cards" }),
     ).toBeVisible();
-    expect(screen.queryByRole('tab')).toBeNull();
+    expect(queryTab('Board')).toBeNull();
   });
 
   it('writes nothing, also when the app leaves the foreground', async () => {
@@ -29,9 +29,7 @@ describe('a failed load', () => {
   it('opens the app when Try again succeeds', async () => {
     await renderWithFailedRead();
     await press('button', 'Try again');
-    expect(
-      screen.getByRole('tab', { name: 'Board', selected: true }),
-    ).toBeVisible();
+    expect(queryTab('Board')).toBeSelected();
   });
 
   it('asks for an update when the stored format is newer', async () => {
@@ -45,10 +43,8 @@ describe('a failed load', () => {
 describe('navigation', () => {
   it('selects the tab that is pressed', async () => {
     await renderApp();
-    await press('tab', 'Labels');
-    expect(
-      screen.getByRole('tab', { name: 'Labels', selected: true }),
-    ).toBeVisible();
+    await openTab('Labels');
+    expect(queryTab('Labels')).toBeSelected();
   });
 
   it('leads from an unknown link to the Board', async () => {

@@ -1,6 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { AppState, BackHandler, type AppStateStatus } from 'react-native';
+import {
+  AppState,
+  BackHandler,
+  Platform,
+  type AppStateStatus,
+} from 'react-native';
 
 import { ApplicationProvider } from '@/components/shell/application-provider';
 import type { Services } from '@/lib/device/services';
@@ -85,6 +90,15 @@ export async function renderApp(options: RenderAppOptions = {}) {
 
 export async function press(role: string, name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+export function queryTab(name: string) {
+  return screen.queryByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name });
+}
+
+export async function openTab(name: 'Board' | 'Index' | 'Labels' | 'Memos') {
+  fireEvent.press(queryTab(name)!);
   await advanceTime();
 }
 

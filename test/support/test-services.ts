@@ -27,6 +27,7 @@ export function createTestServices(
     },
     DatePicker: () => null,
     playHaptic: jest.fn(),
+    screenReader: { announce: jest.fn(), moveFocus: jest.fn() },
     setSystemAppearance: jest.fn(),
     locale: 'en',
     createId: () => `created-${++idCount}`,
