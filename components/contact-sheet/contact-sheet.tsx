@@ -20,6 +20,7 @@ import { sanitizeContactDetails } from '@/lib/contacts/contact-details';
 import type { Contact } from '@/lib/contacts/contact-schema';
 import { isEmailMalformed } from '@/lib/contacts/email-address';
 import { PAPER_COLOURS } from '@/lib/contacts/paper-colour';
+import { findPhoneWarning } from '@/lib/contacts/phone-number';
 import { useAppState } from '@/lib/state/application-context';
 import { selectContactLabels, selectContactMemos } from '@/lib/state/selectors';
 import { createThemedStyles } from '@/lib/theme/theme';
@@ -120,6 +121,7 @@ export function ContactSheet({ initialContact }: { initialContact: Contact }) {
           ref={phoneRef}
           field="phone"
           value={draft.phone}
+          warning={findPhoneWarning(draft.phone)}
           onSubmit={() => emailRef.current?.focus()}
           {...fieldProps}
         />

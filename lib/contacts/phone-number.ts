@@ -1,4 +1,5 @@
 import { foldText } from '@/lib/search/normalize-search-text';
+import { decodeAsciiEscapes } from '@/lib/text/decode-ascii-escapes';
 
 export const MAX_COUNTRY_CODE_LENGTH = 3;
 /** Fewer digits are a short code, an extension or part of a label. */
@@ -13,7 +14,14 @@ const BRACKETED_TRUNK_PREFIX =
   /(\p{Nd}[\s\p{Cf}).-]*)([(（]\s*[0０]\s*[)）])/gu;
 // 0 in most countries; 1 in North America and 8 in Russia, before ten digits.
 const NATIONAL_PREFIX = /^(?:0|[18](?=\d{10}$))/;
-const PERCENT_ENCODED_ASCII = /%[2-7][\da-f]/gi;
+const COUNTRY_CODE = /^(?:\+|00)[\s(]*\d{1,3}/;
+// "1) ", "(line 2) " or "office 2 - ".
+const NUMBERED_LABEL = /^\s*\d\)|^[^\d+]*\p{L} ?\d(?:\)| - )/u;
+// " 9am", " 9:30 am", " 9-5pm", " 24h" or " 24 hours".
+const OPENING_HOURS =
+  /[\s(]\d{1,2}(?:[:.]\d\d)?(?:-\d{1,2})?(?:h|\s?(?:[ap]m|hrs?|hours))\b/;
+// "*67", or the letters of "1-800-flowers".
+const UNDIALLED_KEYS = /\*\d|\d-(?!x|ext)[a-z]{3}/;
 // A letter or a pause character ends a number. Japanese keyboards type ー for a hyphen.
 const NUMBER_CANDIDATE = /(?:\+[\s(]*)?\d(?:ー|[^\p{L},;:#+|&、])*/gu;
 // Each occurs both inside one number ("030/901820") and between two numbers.
@@ -57,15 +65,12 @@ function removeTextAfterNumber(candidate: string): string {
   for (const separator of candidate.matchAll(AMBIGUOUS_SEPARATOR)) {
     const leftText = candidate.slice(0, separator.index);
     const rightText = candidate.slice(separator.index);
+    const nationalText = maskTrunkPrefix(leftText).replace(COUNTRY_CODE, '');
+    if (!hasFullNumberLength(nationalText)) continue;
     const isNote =
       NOTE_SEPARATORS.includes(separator[0]) &&
       extractDigits(leftText).length >= MIN_LENGTH_BEFORE_NOTE;
-    if (
-      isNote ||
-      (hasFullNumberLength(leftText) && hasFullNumberLength(rightText))
-    ) {
-      return leftText;
-    }
+    if (isNote || hasFullNumberLength(rightText)) return leftText;
   }
   return candidate;
 }
@@ -75,11 +80,22 @@ function removeTextAfterNumber(candidate: string): string {
  * extension or bracketed trunk prefix. Returns undefined if `phone` has no digit.
  */
 export function getDialableNumber(phone: string): string | undefined {
-  const decodedPhone = phone.replace(PERCENT_ENCODED_ASCII, decodeURIComponent);
-  const candidates = foldText(decodedPhone).match(NUMBER_CANDIDATE);
+  const text = foldText(decodeAsciiEscapes(phone));
+  const candidates =
+    text
+      .replace(NUMBERED_LABEL, '')
+      .replace(OPENING_HOURS, ',')
+      .match(NUMBER_CANDIDATE) ?? text.match(NUMBER_CANDIDATE);
   if (!candidates) return undefined;
   const candidate = candidates.find(hasFullNumberLength) ?? candidates[0];
   return extractPhoneDigits(maskTrunkPrefix(removeTextAfterNumber(candidate)));
+}
+
+/** Returns a message if `phone` has keys that are part of the number but are not dialled. */
+export function findPhoneWarning(phone = ''): string | undefined {
+  const number =
+    UNDIALLED_KEYS.test(foldText(phone)) && getDialableNumber(phone);
+  return number ? `Call and Text will use only ${number}` : undefined;
 }
 
 function isInternationalFormOf(

@@ -1,4 +1,5 @@
 import type { Contact } from '@/lib/contacts/contact-schema';
+import { extractEmailAddress } from '@/lib/contacts/email-address';
 import {
   arePhoneNumbersEqual,
   getDialableNumber,
@@ -28,10 +29,14 @@ function areNamesEqual(left: string, right: string): boolean {
   );
 }
 
+function getEmailKey(email: string | undefined): string | undefined {
+  return email && extractEmailAddress(email).toLowerCase();
+}
+
 function hasSamePhoneOrEmail(left: ImportedFields, right: ImportedFields) {
+  const emailKey = getEmailKey(left.email);
   const hasSameEmail =
-    left.email !== undefined &&
-    left.email.toLowerCase() === right.email?.toLowerCase();
+    emailKey !== undefined && emailKey === getEmailKey(right.email);
   return hasSameEmail || arePhoneNumbersEqual(left.phone, right.phone);
 }
 
@@ -61,7 +66,7 @@ export function createImportedContactFinder(
 function getDuplicateKeys({ name, phone, email }: ImportedFields): string[] {
   const nameKey = normalizeSearchText(name);
   const phoneKey = getDialableNumber(phone ?? '')?.slice(-PHONE_KEY_LENGTH);
-  return [phoneKey, email?.toLowerCase()]
+  return [phoneKey, getEmailKey(email)]
     .filter((key) => key !== undefined)
     .map((key) => `${nameKey}\n${key}`);
 }

@@ -18,6 +18,10 @@ describe('getMailUrl', () => {
     ' dana@example.com ',
     'Dana Ruiz <dana@example.com>',
     'mailto:dana@example.com',
+    'mailto:dana%40example.com?subject=Hi',
+    '"dana@example.com"',
+    '(dana@example.com)',
+    'Email: dana@example.com',
     'dana@\u200bexample.com',
   ])('addresses Dana for %j', (email) => {
     expect(getMailUrl(email)).toBe('mailto:dana@example.com');

@@ -22,6 +22,8 @@ describe('isEmailMalformed', () => {
     'dana@example.',
     'dana@example..com',
     'dana@example,com',
+    'dana@example.com?subject=Hi',
+    'dana@example.com)',
     'dana ruiz@example.com',
     'dana@example.com, omar@example.com',
   ])('reports %j', (email) => {

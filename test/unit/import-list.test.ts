@@ -87,6 +87,7 @@ describe('buildImportList', () => {
     ['respaced phone', { phone: '+44 (0)20 79460958' }],
     ['national phone', { phone: '020 7946 0958' }],
     ['email', { email: 'DANA@example.com' }],
+    ['address in a named email', { email: 'Dana <dana@example.com>' }],
   ])(
     'marks another id with the same name and %s as a likely duplicate',
     async (_, fields) => {

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import {
   arePhoneNumbersEqual,
+  findPhoneWarning,
   getDialableNumber,
 } from '@/lib/contacts/phone-number';
 
@@ -48,6 +49,28 @@ describe('getDialableNumber', () => {
     ['keeps a slash inside a number', '020/7946 0958', '02079460958'],
     ['keeps a spaced dash inside a number', '020 7946 - 0958', '02079460958'],
     ['cuts an alternative ending', '020 7946 0958/59', '02079460958'],
+    [
+      'keeps a slash after an area code',
+      '+44 (0)1632 / 960123',
+      '+441632960123',
+    ],
+    [
+      'keeps a slash after 00 and an area code',
+      '0044 207 / 9460958',
+      '00442079460958',
+    ],
+    [
+      'keeps a dash after an area code',
+      '+44 (0)1632 - 0960123',
+      '+4416320960123',
+    ],
+    ['cuts opening times', '020 7946 0958 9am-5pm', '02079460958'],
+    ['cuts "24h"', '020 7946 0958 24h', '02079460958'],
+    ['cuts "24 hours"', '020 7946 0958 - 24 hours', '02079460958'],
+    ['keeps a final pair before a word', '01 99 00 12 34 home', '0199001234'],
+    ['skips a numbered label', 'Office 2 - 020 7946 0958', '02079460958'],
+    ['skips a bracketed label', '(Line 2) 020 7946 0958', '02079460958'],
+    ['skips a list number', '1) 020 7946 0958', '02079460958'],
   ])('%s', (_title, phone, expectedNumber) => {
     expect(getDialableNumber(phone)).toBe(expectedNumber);
   });
@@ -74,6 +97,24 @@ describe('getDialableNumber', () => {
       }),
     );
   });
+});
+
+describe('findPhoneWarning', () => {
+  it.each([
+    ['1-800-FLOWERS', '1800'],
+    ['*67 202 555 0143', '672025550143'],
+  ])('names the digits that %s dials', (phone, number) => {
+    expect(findPhoneWarning(phone)).toBe(
+      `Call and Text will use only ${number}`,
+    );
+  });
+
+  it.each(['202-555-0143-ext-2', 'Home 202 555 0143', ''])(
+    'accepts %j',
+    (phone) => {
+      expect(findPhoneWarning(phone)).toBeUndefined();
+    },
+  );
 });
 
 describe('arePhoneNumbersEqual', () => {
