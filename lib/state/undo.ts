@@ -41,7 +41,7 @@ function getRevertPatch<StoredRecord>(
   return patch;
 }
 
-function getPlacement({ x, y, z }: Contact) {
+function getPosition({ x, y, z }: Contact) {
   return { x, y, z };
 }
 
@@ -54,11 +54,11 @@ function getContactRevertPatch(
   before: Contact,
   after: Contact,
 ): Partial<Contact> {
-  const wasPlaced = isChangedByPatch(after, getPlacement(before));
+  const wasMoved = isChangedByPatch(after, getPosition(before));
   const hasMovedSince = current.x !== after.x || current.y !== after.y;
   return {
     ...getRevertPatch(current, before, after),
-    ...getPlacement(wasPlaced && !hasMovedSince ? before : current),
+    ...getPosition(wasMoved && !hasMovedSince ? before : current),
   };
 }
 
@@ -72,7 +72,9 @@ function getRevertChanges<StoredRecord>(
   for (const { id, before, after } of diffs) {
     const current = records.get(id);
     if (!before) {
-      if (current) remove.push(id);
+      // A created record that was edited since holds input that Undo must not delete.
+      if (current && after && !isChangedByPatch(after, current))
+        remove.push(id);
     } else if (!after) {
       if (!current) put.push(before);
     } else if (current) {

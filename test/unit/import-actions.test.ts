@@ -1,5 +1,6 @@
 import type { AddressBookEntry } from '@/lib/import/address-book-entry';
 import { createImportCandidate } from '@/lib/import/import-candidate';
+import { updateContactDetails } from '@/lib/state/actions/contact-actions';
 import { importContacts } from '@/lib/state/actions/import-actions';
 import type { Application } from '@/lib/state/application';
 import {
@@ -129,6 +130,15 @@ describe('a re-import', () => {
       reimportPolicy: 'update',
     });
     expect(getToastMessages(app)).toEqual(['2 people imported, 1 updated']);
+  });
+
+  it('keeps a person through Undo who was edited since', async () => {
+    const { app } = await loadTestApplication();
+    await importEntries(app, createEntries(2));
+    const [editedId] = app.state.getState().contacts.keys();
+    updateContactDetails(app, editedId!, { notes: 'Sails' });
+    app.state.getState().toasts[0]!.action!.onPress();
+    expect([...app.state.getState().contacts.keys()]).toEqual([editedId]);
   });
 
   it('reverts every batch with one Undo', async () => {
