@@ -45,6 +45,10 @@ export function BirthdayEditor({
   const [hasYear, setHasYear] = useState(
     !birthday || birthday.year !== undefined,
   );
+  // Until the user picks a year, the picker's year is a placeholder and is not stored.
+  const [isYearPicked, setIsYearPicked] = useState(
+    birthday?.year !== undefined,
+  );
   const [error, setError] = useState<string>();
   const pickerBirthday = convertDateToBirthday(pickerDate, hasYear);
 
@@ -57,12 +61,14 @@ export function BirthdayEditor({
   }
 
   function handleDateChange(date: Date) {
+    if (date.getFullYear() !== pickerDate.getFullYear()) setIsYearPicked(true);
     setPickerDate(date);
     submitBirthday(getIntendedBirthday(pickerDate, date, hasYear));
   }
 
   function handleHasYearChange(nextHasYear: boolean) {
-    const year = nextHasYear ? pickerDate.getFullYear() : undefined;
+    const year =
+      nextHasYear && isYearPicked ? pickerDate.getFullYear() : undefined;
     if (birthday && !submitBirthday({ ...birthday, year })) return;
     setHasYear(nextHasYear);
     if (nextHasYear) onPickerShownChange(true);

@@ -54,6 +54,12 @@ describe('the birthday', () => {
     expect(getButton('Birthday, 4 July 1948')).toBeVisible();
   });
 
+  it('stores no year when Include year is on but none was picked', async () => {
+    await renderOpenPicker({ birthdayMonth: 7, birthdayDay: 4 });
+    await press('switch', 'Include year');
+    expect(getButton('Birthday, 4 July')).toBeVisible();
+  });
+
   it('reopens on 29 February without a year', async () => {
     const { restart } = await renderOpenPicker();
     await press('switch', 'Include year');
