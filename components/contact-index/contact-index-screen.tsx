@@ -18,6 +18,7 @@ import { NoContacts } from '@/components/person-list/no-contacts';
 import { useSearchQuery } from '@/components/person-list/use-search-query';
 import { SearchField } from '@/components/ui/search-field';
 import { TabScreen } from '@/components/ui/tab-screen';
+import { useAppState } from '@/lib/state/application-context';
 import { useDirectoryEntries } from '@/lib/state/use-directory';
 import { SCREEN_MARGIN } from '@/lib/theme/metrics';
 
@@ -26,7 +27,7 @@ const NO_FILTERS: IndexFilters = {
   isBirthdaysOnly: false,
 };
 
-export function ContactIndexScreen() {
+function IndexContent() {
   const entries = useDirectoryEntries();
   const { text, setText, query } = useSearchQuery();
   const [filters, setFilters] = useState(NO_FILTERS);
@@ -74,6 +75,7 @@ export function ContactIndexScreen() {
               entries={listedEntries}
               query={query}
               showsBirthdays={filters.isBirthdaysOnly}
+              isUnpinnedOnly={filters.isUnpinnedOnly}
               checkedIds={selection.checkedIds}
               onSetChecked={selection.setChecked}
             />
@@ -91,6 +93,12 @@ export function ContactIndexScreen() {
       )}
     </TabScreen>
   );
+}
+
+export function ContactIndexScreen() {
+  const hasContacts = useAppState((state) => state.contacts.size > 0);
+  // The key resets the search and the filters, which would hide the next first contact.
+  return <IndexContent key={String(hasContacts)} />;
 }
 
 const styles = StyleSheet.create({

@@ -30,6 +30,8 @@ interface IndexListProps {
   entries: readonly ListedEntry[];
   query: string;
   showsBirthdays: boolean;
+  /** Pinning a person then removes their row. */
+  isUnpinnedOnly: boolean;
   checkedIds: Selection['checkedIds'];
   onSetChecked: Selection['setChecked'];
 }
@@ -38,13 +40,14 @@ export function IndexList({
   entries,
   query,
   showsBirthdays,
+  isUnpinnedOnly,
   checkedIds,
   onSetChecked,
 }: IndexListProps) {
   const { rows, sections } = createSectionRows(entries);
   const { listRef, currentSectionIndex, scrollToSection, handleScroll } =
     useSectionScroll(sections);
-  const rowHandlers = useRowHandlers(onSetChecked);
+  const rowHandlers = useRowHandlers(onSetChecked, isUnpinnedOnly);
   const hasRail = query === '' && !showsBirthdays && sections.length > 1;
 
   function renderRow({ item, target }: ListRenderItemInfo<SectionRow>) {

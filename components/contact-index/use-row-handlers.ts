@@ -1,5 +1,6 @@
 import type { IndexRowHandlers } from '@/components/contact-index/index-row';
 import type { Selection } from '@/components/contact-index/use-selection';
+import { useDoubleTapGuard } from '@/components/ui/use-double-tap-guard';
 import { useNavigator } from '@/components/ui/use-navigator';
 import { describeContacts } from '@/lib/state/actions/contact-actions';
 import { pinContact, unpinContacts } from '@/lib/state/actions/pin-actions';
@@ -9,6 +10,7 @@ import { showNotice } from '@/lib/state/toasts';
 
 export function useRowHandlers(
   setChecked: Selection['setChecked'],
+  isUnpinnedOnly: boolean,
 ): IndexRowHandlers {
   const app = useApplication();
   const { openContact, openBoard } = useNavigator();
@@ -24,13 +26,16 @@ export function useRowHandlers(
     });
   }
 
+  function setPinned(id: string, isPinned: boolean) {
+    app.services.playHaptic('light');
+    if (isPinned) pinWithToast(id);
+    else unpinContacts(app, [id]);
+  }
+  const setPinnedOnce = useDoubleTapGuard(setPinned);
+
   return {
     onOpen: openContact,
-    onSetPinned: (id, isPinned) => {
-      app.services.playHaptic('light');
-      if (isPinned) pinWithToast(id);
-      else unpinContacts(app, [id]);
-    },
+    onSetPinned: isUnpinnedOnly ? setPinnedOnce : setPinned,
     onSetChecked: (id, isChecked) => {
       app.services.playHaptic('selection');
       setChecked([id], isChecked);

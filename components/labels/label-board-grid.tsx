@@ -1,5 +1,4 @@
 import { FlatList, useWindowDimensions } from 'react-native';
-import { useThrottledCallback } from 'use-debounce';
 
 import {
   BUTTON_OVERHANG,
@@ -7,6 +6,7 @@ import {
   LabelBoardCard,
 } from '@/components/labels/label-board-card';
 import { FRAME_WIDTH } from '@/components/ui/framed-screen';
+import { useDoubleTapGuard } from '@/components/ui/use-double-tap-guard';
 import { CARD_GAP, getLabelBoardLayout } from '@/lib/labels/label-board-layout';
 import type { Label } from '@/lib/labels/label-schema';
 import { removeContactFromLabel } from '@/lib/state/actions/label-actions';
@@ -14,7 +14,6 @@ import { useApplication, useAppState } from '@/lib/state/application-context';
 import { selectLabelContactIds } from '@/lib/state/selectors';
 import { useDirectoryEntries } from '@/lib/state/use-directory';
 
-const DOUBLE_TAP_INTERVAL_MS = 300;
 const TOP_PADDING = 16;
 /** In screen heights. */
 const WINDOW_SIZE = 5;
@@ -37,12 +36,8 @@ export function LabelBoardGrid({ label, bottomInset }: LabelBoardGridProps) {
   );
   const entries = useDirectoryEntries().filter(({ id }) => contactIds.has(id));
 
-  // The next card moves under the finger, where a double tap would remove it too.
-  const removeContact = useThrottledCallback(
-    (contactId: string) =>
-      removeContactFromLabel(app, contactId, label.id, { hasToast: true }),
-    DOUBLE_TAP_INTERVAL_MS,
-    { trailing: false },
+  const removeContact = useDoubleTapGuard((contactId: string) =>
+    removeContactFromLabel(app, contactId, label.id, { hasToast: true }),
   );
 
   return (

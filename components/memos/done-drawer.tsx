@@ -12,8 +12,11 @@ import { DoneMemoRow } from '@/components/memos/done-memo-row';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useDoubleTapGuard } from '@/components/ui/use-double-tap-guard';
 import { useHardwareBack } from '@/components/ui/use-hardware-back';
 import type { Memo } from '@/lib/memos/memo-schema';
+import { deleteMemo } from '@/lib/state/actions/memo-actions';
+import { useApplication } from '@/lib/state/application-context';
 import { formatNumber } from '@/lib/text/format-count';
 import { PANEL_RADIUS, SHADOWS } from '@/lib/theme/metrics';
 import { createThemedStyles } from '@/lib/theme/theme';
@@ -40,6 +43,11 @@ export function DoneDrawer({
   onReopen,
 }: DoneDrawerProps) {
   const styles = useStyles();
+  const app = useApplication();
+  const reopenOnce = useDoubleTapGuard(onReopen);
+  const deleteOnce = useDoubleTapGuard((memoId: string) =>
+    deleteMemo(app, memoId),
+  );
   useHardwareBack(() => onExpandedChange(false), isExpanded);
   const bodyStyle = useAnimatedStyle(() => ({
     height: withTiming(isExpanded ? listHeight : 0, RESIZE_TIMING),
@@ -69,7 +77,11 @@ export function DoneDrawer({
               data={doneMemos}
               keyExtractor={(memo) => memo.id}
               renderItem={({ item }) => (
-                <DoneMemoRow memo={item} onReopen={onReopen} />
+                <DoneMemoRow
+                  memo={item}
+                  onReopen={reopenOnce}
+                  onDelete={deleteOnce}
+                />
               )}
               // A memo that was just ticked must appear at the top, in view.
               maintainVisibleContentPosition={{ disabled: true }}

@@ -8,8 +8,6 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useNavigator } from '@/components/ui/use-navigator';
 import type { Memo } from '@/lib/memos/memo-schema';
-import { deleteMemo } from '@/lib/state/actions/memo-actions';
-import { useApplication } from '@/lib/state/application-context';
 import { PAPER_PALETTES } from '@/lib/theme/colours';
 import { MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
 import { createThemedStyles } from '@/lib/theme/theme';
@@ -17,11 +15,11 @@ import { createThemedStyles } from '@/lib/theme/theme';
 interface DoneMemoRowProps {
   memo: Memo;
   onReopen: (memoId: string) => void;
+  onDelete: (memoId: string) => void;
 }
 
-export function DoneMemoRow({ memo, onReopen }: DoneMemoRowProps) {
+export function DoneMemoRow({ memo, onReopen, onDelete }: DoneMemoRowProps) {
   const styles = useStyles();
-  const app = useApplication();
   const { openMemo } = useNavigator();
   const contactName = useContactName(memo.contactId);
   return (
@@ -63,7 +61,7 @@ export function DoneMemoRow({ memo, onReopen }: DoneMemoRowProps) {
         label={`Delete ${memo.text}`}
         icon={Trash}
         variant="plain"
-        onPress={() => deleteMemo(app, memo.id)}
+        onPress={() => onDelete(memo.id)}
       />
     </View>
   );
