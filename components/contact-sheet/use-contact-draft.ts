@@ -12,9 +12,14 @@ import {
 } from '@/lib/state/actions/contact-actions';
 import { pinContact, unpinContacts } from '@/lib/state/actions/pin-actions';
 import { useApplication, useAppState } from '@/lib/state/application-context';
+import { showNotice } from '@/lib/state/toasts';
 import { sanitizeText } from '@/lib/text/sanitize-text';
 
 export type DetailEdits = Partial<ContactDetails>;
+
+function isValidName(name: string): boolean {
+  return sanitizeText(name, getFieldConstraints('name')) !== '';
+}
 
 /**
  * Holds the text as it was typed, over the stored contact, and saves it. A nameless
@@ -37,22 +42,37 @@ export function useContactDraft(initialContact: Contact) {
   // A flush can follow a keystroke before React has rendered it.
   const latestEdits = useRef(edits);
   const draft = { ...contact, ...edits };
-  const hasName = sanitizeText(draft.name, getFieldConstraints('name')) !== '';
+  const hasName = isValidName(draft.name);
 
   function isContactStored() {
     return app.state.getState().contacts.has(id);
   }
 
+  /** Deleting a name letter by letter autosaves its prefixes, none of which was meant. */
+  function getEditsToStore(): DetailEdits {
+    const { name = contact.name } = latestEdits.current;
+    const wasNameDeleted =
+      !isValidName(name) && initialContact.name.startsWith(contact.name);
+    return wasNameDeleted
+      ? { ...latestEdits.current, name: initialContact.name }
+      : latestEdits.current;
+  }
+
   const { isSavePending, scheduleSave, flushSave } = useAutosave(() => {
-    if (isContactStored()) updateContactDetails(app, id, latestEdits.current);
+    if (isContactStored()) updateContactDetails(app, id, getEditsToStore());
     else if (!isDeleted)
       createContact(app, { ...contact, ...latestEdits.current });
   });
 
-  const discardIfNameless = useEffectEvent(() => {
-    if (isNew && !hasName && isContactStored()) discardContact(app, id);
+  const finishNewContact = useEffectEvent(() => {
+    const newContact = isNew && app.state.getState().contacts.get(id);
+    if (!newContact) return;
+    if (!hasName) discardContact(app, id);
+    // Its row can be far out of view, and there is no card to see.
+    else if (!initialContact.pinned)
+      showNotice(app, `${newContact.name} added`);
   });
-  useEffect(() => () => discardIfNameless(), []);
+  useEffect(() => () => finishNewContact(), []);
 
   function editDetails(patch: DetailEdits) {
     latestEdits.current = { ...latestEdits.current, ...patch };

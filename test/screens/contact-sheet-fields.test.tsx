@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, ScrollView, View } from 'react-native';
 
-import { press, typeText } from '@/test/support/render-app';
+import { advanceTime, press, typeText } from '@/test/support/render-app';
 import {
+  AUTOSAVE_DELAY_MS,
   getButton,
   renderContactSheet,
 } from '@/test/support/render-contact-sheet';
@@ -14,6 +15,15 @@ describe('the text fields', () => {
     const { getStoredContact } = await renderContactSheet();
     await typeText('Name', '');
     expect(screen.getByText(/stays “Dana Ruiz”/)).toBeVisible();
+    await press('button', 'Close');
+    expect(getStoredContact()?.name).toBe('Dana Ruiz');
+  });
+
+  it('keep the whole name when it is deleted letter by letter', async () => {
+    const { getStoredContact } = await renderContactSheet();
+    await typeText('Name', 'D');
+    await advanceTime(AUTOSAVE_DELAY_MS);
+    await typeText('Name', '');
     await press('button', 'Close');
     expect(getStoredContact()?.name).toBe('Dana Ruiz');
   });
