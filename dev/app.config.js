@@ -10,6 +10,7 @@ module.exports = {
   orientation: expo.orientation,
   userInterfaceStyle: expo.userInterfaceStyle,
   experiments: expo.experiments,
+  plugins: expo.plugins.filter(([name]) => name === 'expo-router'),
   platforms: [...expo.platforms, 'web'],
   web: { output: 'single' },
 };

@@ -29,32 +29,3 @@ export const BROWSER_SERVICES: Partial<Services> = {
       appearance === 'system' ? 'light dark' : appearance;
   },
 };
-
-/** Makes a textarea grow with its text and report its scroll position, as on a phone. */
-export function emulateMultilineInputs(): void {
-  const style = document.createElement('style');
-  style.textContent = 'textarea { field-sizing: content; }';
-  document.head.append(style);
-  document.addEventListener(
-    'scroll',
-    (event) => {
-      if (!(event.target instanceof HTMLTextAreaElement)) return;
-      const { scrollLeft: x, scrollTop: y } = event.target;
-      Object.assign(event, { contentOffset: { x, y } });
-    },
-    { capture: true },
-  );
-}
-
-/**
- * Keeps the layout of a screen below a sheet, as a phone does. Under `display: none`, a
- * virtualized list measures each row as 0 points high, and so renders all of them.
- */
-export function emulateCoveredScreenLayout(): void {
-  const style = document.createElement('style');
-  style.textContent = `[aria-hidden='true'][style*='display: none'] {
-    display: flex !important;
-    visibility: hidden;
-  }`;
-  document.head.append(style);
-}

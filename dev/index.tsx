@@ -5,12 +5,8 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
 import { AppRoot } from '@/components/shell/app-root';
-import {
-  BROWSER_SERVICES,
-  emulateCoveredScreenLayout,
-  emulateMultilineInputs,
-} from '@/dev/browser-services';
-import { suppressCanvasMouseEvents } from '@/dev/browser-touch';
+import { emulatePhone } from '@/dev/browser-emulation';
+import { BROWSER_SERVICES } from '@/dev/browser-services';
 import { createFakeAddressBook } from '@/dev/fake-address-book';
 import { applyScenario } from '@/dev/scenarios';
 import { createNativeServices } from '@/lib/device/native-services';
@@ -22,17 +18,12 @@ const parameters = new URLSearchParams(
     : { scenario: process.env.EXPO_PUBLIC_SCENARIO ?? '' },
 );
 
-if (isBrowser) {
-  emulateMultilineInputs();
-  emulateCoveredScreenLayout();
-}
+if (isBrowser) emulatePhone();
 
 const services = applyScenario(parameters, {
   ...createNativeServices(),
   ...(isBrowser && BROWSER_SERVICES),
   addressBook: createFakeAddressBook({ permission: 'granted' }),
 });
-
-if (isBrowser) suppressCanvasMouseEvents();
 
 registerRootComponent(() => <AppRoot services={services} />);
