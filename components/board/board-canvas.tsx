@@ -49,7 +49,7 @@ export function BoardCanvas({
     saveViewport,
     drag,
     mountedCards,
-    raisedContactId: currentMatchId,
+    raisedContactId: currentMatchId ?? pulsedContactId,
     onTapCard: openContact,
     onLongPressCard: onOpenMenu,
   });

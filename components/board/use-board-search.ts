@@ -1,10 +1,12 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useSearchQuery } from '@/components/person-list/use-search-query';
 import { searchEntries } from '@/lib/search/search-entries';
 import { focusCard } from '@/lib/state/actions/viewport-actions';
+import type { AppState } from '@/lib/state/app-state';
 import { useApplication, useAppState } from '@/lib/state/application-context';
+import { selectPinnedContacts } from '@/lib/state/selectors';
 
 /** Searches the pinned cards and keeps the viewport on the current match. */
 export function useBoardSearch() {
@@ -37,6 +39,35 @@ export function useBoardSearch() {
     if (currentMatchId) focusCard(app, currentMatchId);
   }, [app, currentMatchId]);
 
+  function close() {
+    setIsOpen(false);
+    setText('');
+  }
+
+  // The search would dim a card that was just pinned or asked for from another screen.
+  const closeIfOutdated = useEffectEvent(
+    (state: AppState, previousState: AppState) => {
+      const cardCount = selectPinnedContacts(state).length;
+      const { pulsedContactId } = state;
+      const isOtherCardPulsed =
+        pulsedContactId !== previousState.pulsedContactId &&
+        pulsedContactId !== undefined &&
+        !matchIds?.includes(pulsedContactId);
+      if (
+        isOtherCardPulsed ||
+        cardCount === 0 ||
+        cardCount > selectPinnedContacts(previousState).length
+      )
+        close();
+    },
+  );
+  useEffect(() => {
+    if (isOpen)
+      return app.state.subscribe((state, previousState) =>
+        closeIfOutdated(state, previousState),
+      );
+  }, [app, isOpen]);
+
   return {
     isOpen,
     text,
@@ -45,10 +76,7 @@ export function useBoardSearch() {
     matchIndex,
     currentMatchId,
     open: () => setIsOpen(true),
-    close: () => {
-      setIsOpen(false);
-      setText('');
-    },
+    close,
     /** Wraps around at both ends. */
     stepMatch: (step: 1 | -1) => {
       const contactId = matchIds?.at((matchIndex + step) % matchIds.length);

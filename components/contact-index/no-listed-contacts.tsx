@@ -60,7 +60,7 @@ export function NoListedContacts({
         icon={Cake}
         colour="coral"
         title="No birthdays yet"
-        message="Add a birthday to someone’s card and they will appear here, soonest first."
+        message="Add a birthday to someone's card and they will appear here, soonest first."
       >
         {clearButton}
       </EmptyState>

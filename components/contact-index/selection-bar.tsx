@@ -72,7 +72,7 @@ export function SelectionBar({ selection }: { selection: Selection }) {
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           style={styles.notice}
         >
-          {`${formatCount(hiddenCount, 'more is', 'more are')} hidden and won’t change`}
+          {`${formatCount(hiddenCount, 'more is', 'more are')} hidden and won't change`}
         </Text>
       )}
       <View role="toolbar" aria-label="Selected people" style={styles.buttons}>

@@ -141,7 +141,7 @@ export function DeleteDialog({
   return (
     <ConfirmDialog
       title={`Delete ${description}?`}
-      message="They leave the board and their labels. Their memos are kept, and your phone’s contacts don’t change."
+      message="They leave the board and their labels. Their memos are kept, and your phone's contacts don’t change."
       confirmTitle="Delete"
       onConfirm={() => {
         deleteContacts(app, ids);

@@ -91,6 +91,7 @@ export function ContactToolbar({
             colour="onPaper"
             numberOfLines={1}
             maxFontSizeMultiplier={1}
+            style={styles.title}
           >
             {title}
           </Text>
@@ -130,9 +131,6 @@ const styles = StyleSheet.create({
     paddingBottom: 6,
   },
   text: { flex: 1, marginStart: 4 },
-  status: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
-  },
+  title: { textAlign: 'left' },
+  status: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

@@ -34,7 +34,7 @@ export function DeleteContactRow({
       {isConfirming && (
         <ConfirmDialog
           title={`Delete ${name}?`}
-          message="They leave the board, the index and their labels. Memos about them are kept."
+          message="They leave the board, the Index and their labels. Memos about them are kept."
           confirmTitle="Delete"
           onConfirm={() => {
             setIsConfirming(false);

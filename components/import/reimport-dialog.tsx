@@ -22,7 +22,7 @@ export function ReimportDialog({
   return (
     <Dialog
       title={`${formatPersonCount(steps.length)} already imported`}
-      message={`${formatReimportedNames(steps)}.\n\nUpdate copies their name, job, number and email from your phone, and keeps everything else. Skip leaves them as they are.`}
+      message={`${formatReimportedNames(steps)}.\n\nUpdate copies their name, role, company, phone and email from your phone, and keeps everything else. Skip leaves them as they are.`}
       onDismiss={onCancel}
     >
       <Button title="Update" onPress={() => onChoose('update')} />

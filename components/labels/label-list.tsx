@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import { StyleSheet, type FlatList } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 
 import { LabelRow } from '@/components/labels/label-row';
@@ -13,8 +14,20 @@ const DRAGGED_CELL_STYLE = { opacity: 1 };
 
 export function LabelList({ labels }: { labels: readonly Label[] }) {
   const app = useApplication();
+  const listRef = useRef<FlatList<Label>>(null);
+  const previousLabels = useRef(labels);
+
+  function revealAppendedLabel() {
+    const isAppended =
+      labels.length > previousLabels.current.length &&
+      labels.at(-1) !== previousLabels.current.at(-1);
+    previousLabels.current = labels;
+    if (isAppended) listRef.current?.scrollToEnd();
+  }
+
   return (
     <ReorderableList
+      ref={listRef}
       data={[...labels]}
       keyExtractor={(label) => label.id}
       renderItem={({ item, index }) => (
@@ -29,6 +42,7 @@ export function LabelList({ labels }: { labels: readonly Label[] }) {
         moveLabel(app, from, to);
       }}
       cellAnimations={DRAGGED_CELL_STYLE}
+      onContentSizeChange={revealAppendedLabel}
       windowSize={WINDOW_SIZE}
       ListFooterComponent={<RemainingSuggestions labels={labels} />}
       contentContainerStyle={styles.content}

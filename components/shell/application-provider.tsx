@@ -20,6 +20,7 @@ export function ApplicationProvider({
 }: ApplicationProviderProps) {
   const [app] = useState(() => createApplication(services));
   const appearance = useStore(app.state, (state) => state.settings.appearance);
+  const today = useStore(app.state, (state) => state.today);
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 
   useEffect(() => {
@@ -30,6 +31,15 @@ export function ApplicationProvider({
     });
     return () => subscription.remove();
   }, [app]);
+
+  useEffect(() => {
+    const nextMidnight = new Date(today).setHours(24, 0, 1);
+    const timeout = setTimeout(
+      () => refreshToday(app),
+      nextMidnight - app.services.getCurrentDate().getTime(),
+    );
+    return () => clearTimeout(timeout);
+  }, [app, today]);
 
   useEffect(
     () => app.services.setSystemAppearance(appearance),

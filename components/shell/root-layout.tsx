@@ -6,6 +6,7 @@ import { ActivityIndicator } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { LoadErrorScreen } from '@/components/shell/error-screens';
+import { useNoticeTimeout } from '@/components/shell/use-notice-timeout';
 import { useAppState } from '@/lib/state/application-context';
 import { useDirectoryPrebuild } from '@/lib/state/use-directory';
 import { FONT_ASSETS } from '@/lib/theme/font-assets';
@@ -13,6 +14,7 @@ import { createThemedStyles, useColour } from '@/lib/theme/theme';
 
 function RouteStack() {
   useDirectoryPrebuild();
+  useNoticeTimeout();
   const styles = useStyles();
   return (
     <Stack

@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import {
   usePreventRemove,
   type NavigationAction,
@@ -30,6 +30,7 @@ export function DiscardGuard({
   message = "What you changed here hasn't been saved.",
 }: DiscardGuardProps) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { closeScreen } = useNavigator();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
@@ -39,8 +40,8 @@ export function DiscardGuard({
 
   const handleClose = useEffectEvent(closeScreen);
   useEffect(() => {
-    if (shouldClose) handleClose();
-  }, [shouldClose]);
+    if (shouldClose && isFocused) handleClose();
+  }, [shouldClose, isFocused]);
 
   if (!blockedAction) return null;
   return (

@@ -13,7 +13,6 @@ import { dismissToast, type Toast } from '@/lib/state/toasts';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SHADOWS } from '@/lib/theme/metrics';
 import { createThemedStyles } from '@/lib/theme/theme';
 
-const NOTICE_TIMEOUT_MS = 7000;
 const FADE_IN = FadeIn.duration(160).reduceMotion(ReduceMotion.Never);
 
 function ToastView({ toast }: { toast: Toast }) {
@@ -23,12 +22,6 @@ function ToastView({ toast }: { toast: Toast }) {
 
   useEffect(() => {
     app.services.screenReader.announce(toast.message);
-    if (toast.kind !== 'notice') return;
-    const timeout = setTimeout(
-      () => dismissToast(app, toast.kind),
-      NOTICE_TIMEOUT_MS,
-    );
-    return () => clearTimeout(timeout);
   }, [app, toast]);
 
   return (

@@ -54,12 +54,16 @@ export function useNavigator() {
     /** The new memo is linked to `contactId`, if given. */
     openNewMemo: (contactId?: string) =>
       openRoute({ pathname: '/memo/new', params: { contactId } }),
-    /** Closes every modal route and shows the Board, on the card of `contactId` if given. */
+    /**
+     * Closes every modal route and shows the Board, on the card of `contactId` if given.
+     * It works without focus, because a toast calls it from any screen.
+     */
     openBoard: (contactId?: string) => {
       if (contactId) focusCard(app, contactId);
       Keyboard.dismiss();
-      if (router.canDismiss()) router.dismissAll();
-      router.navigate('/');
+      // One action, so that a discard guard can block all of it.
+      if (router.canDismiss()) router.dismissTo('/');
+      else router.navigate('/');
     },
   };
 }

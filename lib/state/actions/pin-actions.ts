@@ -15,6 +15,7 @@ import {
   selectPinnedContacts,
   selectViewport,
 } from '@/lib/state/selectors';
+import { dismissToast } from '@/lib/state/toasts';
 import { commitUndoableChanges } from '@/lib/state/undo';
 
 /**
@@ -52,6 +53,8 @@ export function pinContact(app: Application, id: string): boolean {
     app,
     selectContactsByIds(app.state.getState(), [id]),
   );
+  // An earlier "removed from the board" notice would now be false.
+  dismissToast(app, 'notice');
   return commitChanges(app, changes) !== undefined;
 }
 
