@@ -59,17 +59,23 @@ export function useAnimatedViewport() {
   useEffect(
     () =>
       app.state.subscribe((state, previousState) => {
-        if (state.viewportSize !== previousState.viewportSize)
-          size.set(state.viewportSize);
+        const isResized = !shallow(
+          state.viewportSize,
+          previousState.viewportSize,
+        );
+        if (isResized) size.set(state.viewportSize);
         const viewport = selectViewport(state);
         if (
           isSaving.current ||
           shallow(viewport, selectViewport(previousState))
         )
           return;
-        scale.set(withTiming(viewport.scale, MOVE_TIMING));
-        offsetX.set(withTiming(viewport.offsetX, MOVE_TIMING));
-        offsetY.set(withTiming(viewport.offsetY, MOVE_TIMING));
+        // The first layout can clamp the viewport, which must not show as a move.
+        const moveTo = (value: number) =>
+          isResized ? value : withTiming(value, MOVE_TIMING);
+        scale.set(moveTo(viewport.scale));
+        offsetX.set(moveTo(viewport.offsetX));
+        offsetY.set(moveTo(viewport.offsetY));
       }),
     [app, scale, offsetX, offsetY, size],
   );
