@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useDeferredValue, useState } from 'react';
 import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useShallow } from 'zustand/react/shallow';
@@ -23,12 +23,17 @@ interface LiveWindow extends Rectangle {
 /**
  * Returns the cards near the viewport, in reading order. Those near the stored
  * viewport are included, so the destination of an animated move is already drawn.
+ * Cards mount in interruptible renders, so that mounting many blocks no tap.
  */
 export function useMountedCards(
   viewport: AnimatedViewport,
   drag: SharedValue<CardDrag | undefined>,
 ): Contact[] {
   const [liveWindow, setLiveWindow] = useState<LiveWindow>();
+
+  function updateLiveWindow(window: LiveWindow) {
+    startTransition(() => setLiveWindow(window));
+  }
 
   useAnimatedReaction(
     () => getRenderWindow(readViewport(viewport), viewport.size.get()),
@@ -43,11 +48,11 @@ export function useMountedCards(
       const currentDrag = drag.get();
       const draggedContactId =
         currentDrag?.phase === 'active' ? currentDrag.contactId : undefined;
-      scheduleOnRN(setLiveWindow, { ...current, draggedContactId });
+      scheduleOnRN(updateLiveWindow, { ...current, draggedContactId });
     },
   );
 
-  return useAppState(
+  const cards = useAppState(
     useShallow((state) => {
       const storedWindow = getRenderWindow(
         selectViewport(state),
@@ -63,4 +68,5 @@ export function useMountedCards(
       );
     }),
   );
+  return useDeferredValue(cards);
 }
