@@ -1,4 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
 import {
   createContext,
   use,
@@ -83,14 +87,13 @@ export function MemoGrid({
     previousCreatedAtRef.current = firstCreatedAt;
   }, [firstCreatedAt]);
 
-  function startFold(memo: Memo) {
-    const gridIndex = gridMemos.findIndex(({ id }) => id === memo.id);
+  function startFold(memo: Memo, gridIndex: number) {
     const { x, y } = getMemoPosition(gridIndex, layout);
     const scrollOffset = listRef.current?.getAbsoluteLastScrollOffset() ?? 0;
     completeMemo({ memo, gridIndex, origin: { x, y: y - scrollOffset } });
   }
 
-  function renderMemo({ item: memo }: { item: Memo }) {
+  function renderMemo({ item: memo, index }: ListRenderItemInfo<Memo>) {
     const isFolding = folds.some((fold) => fold.memo.id === memo.id);
     return (
       <View style={styles.cell}>
@@ -104,8 +107,9 @@ export function MemoGrid({
           <MemoSquare
             memo={memo}
             layout={layout}
-            onComplete={() => startFold(memo)}
-            onPress={() => openMemo(memo.id)}
+            gridIndex={index}
+            onComplete={startFold}
+            onOpen={openMemo}
           />
         )}
       </View>

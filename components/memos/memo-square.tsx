@@ -80,15 +80,18 @@ export function MemoPaper({
 }
 
 interface MemoSquareProps extends MemoContentProps {
-  onComplete: () => void;
-  onPress: () => void;
+  gridIndex: number;
+  onComplete: (memo: Memo, gridIndex: number) => void;
+  onOpen: (memoId: string) => void;
 }
 
+/** The handlers are the same for every square, so that a tick renders no other square. */
 export function MemoSquare({
   memo,
   layout,
+  gridIndex,
   onComplete,
-  onPress,
+  onOpen,
 }: MemoSquareProps) {
   return (
     <MemoPaper
@@ -100,13 +103,13 @@ export function MemoSquare({
           label={memo.text}
           variant="onPaper"
           isChecked={false}
-          onChange={onComplete}
+          onChange={() => onComplete(memo, gridIndex)}
         />
       }
     >
       <Touchable
         accessibilityHint="Edits the memo"
-        onPress={onPress}
+        onPress={() => onOpen(memo.id)}
         style={styles.button}
       >
         <MemoContent memo={memo} layout={layout} />
