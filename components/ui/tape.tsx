@@ -1,5 +1,10 @@
 import { useId, useState } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+  type ViewProps,
+} from 'react-native';
 import Svg, { Defs, Path, Pattern } from 'react-native-svg';
 
 import type { Size } from '@/lib/board/geometry';
@@ -52,7 +57,7 @@ interface TapeProps extends ViewProps {
   colour: TapeColour;
   /** Clockwise, in degrees. */
   tilt?: number;
-  /** A fixed size, which lets the tape draw before its first layout event. */
+  /** A fixed size, which lets the tape draw once, with no layout event. */
   fixedSize?: Size;
 }
 
@@ -66,16 +71,19 @@ export function Tape({
   ...props
 }: TapeProps) {
   const patternId = useId();
-  const [size, setSize] = useState(fixedSize);
+  const [measuredSize, setMeasuredSize] = useState<Size>();
+  const size = fixedSize ?? measuredSize;
   const pattern = TAPE_PATTERNS[colour];
   const path = size && getTapePath(size);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    setMeasuredSize({ width: layout.width, height: layout.height });
+  }
 
   return (
     <View
       style={[{ transform: [{ rotate: `${tilt}deg` }] }, fixedSize, style]}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setSize({ width: layout.width, height: layout.height })
-      }
+      onLayout={fixedSize ? undefined : handleLayout}
       {...props}
     >
       {size && (
