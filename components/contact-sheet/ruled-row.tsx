@@ -58,7 +58,8 @@ export function RuledRow({
 }: RuledRowProps) {
   const styles = useStyles();
   const { lineHeight } = useLineMetrics();
-  const [height, setHeight] = useState(0);
+  // Most rows are one line high, and then the first layout causes no render.
+  const [height, setHeight] = useState(lineHeight);
   const ruleOffset = scrollOffset % lineHeight;
   // Rounding keeps a fraction of a point from adding a rule beside the bottom one.
   const innerRuleCount =

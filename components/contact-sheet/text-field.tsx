@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type Ref } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type Ref } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -74,15 +74,19 @@ export function TextField({
     setIsWarningShown(shouldShowWarning);
 
   const [scrollOffset, setScrollOffset] = useState(0);
-  const [rowY, setRowY] = useState(0);
+  const rowYRef = useRef(0);
   const keyboardHeight = useKeyboardHeight();
-  const scrollToRow = useEffectEvent(() => scrollTo(rowY));
+  const scrollToRow = useEffectEvent(() => scrollTo(rowYRef.current));
   useEffect(() => {
     if (isFocused && keyboardHeight > 0) scrollToRow();
   }, [isFocused, keyboardHeight]);
 
   return (
-    <View onLayout={({ nativeEvent }) => setRowY(nativeEvent.layout.y)}>
+    <View
+      onLayout={({ nativeEvent }) => {
+        rowYRef.current = nativeEvent.layout.y;
+      }}
+    >
       <FieldRow
         icon={icon}
         caption={label}
