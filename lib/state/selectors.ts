@@ -26,7 +26,7 @@ function createCollectionSelector<
 function groupValues<Item, Value>(
   items: Iterable<Item>,
   getEntry: (item: Item) => [key: string | undefined, value: Value],
-): ReadonlyMap<string | undefined, readonly Value[]> {
+): Map<string | undefined, Value[]> {
   const groups = new Map<string | undefined, Value[]>();
   for (const item of items) {
     const [key, value] = getEntry(item);
@@ -87,14 +87,15 @@ export const selectDoneMemos = createCollectionSelector(
     ),
 );
 
-const selectMemosByContactId = createCollectionSelector('memos', (memos) =>
-  groupValues(
-    [...memos.values()].sort((left, right) =>
+const selectMemosByContactId = createCollectionSelector('memos', (memos) => {
+  const groups = groupValues(memos.values(), (memo) => [memo.contactId, memo]);
+  groups.delete(undefined);
+  for (const group of groups.values())
+    group.sort((left, right) =>
       compareTimestamps(left.createdAt, right.createdAt),
-    ),
-    (memo) => [memo.contactId, memo],
-  ),
-);
+    );
+  return groups;
+});
 
 const selectLabelIdsByContactId = createCollectionSelector(
   'contactLabels',
