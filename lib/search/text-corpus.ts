@@ -30,12 +30,9 @@ export function findTextIndices(
   const indices: number[] = [];
   let matchOffset = joinedText.indexOf(substring);
   for (let index = 0; matchOffset >= 0; index += 1) {
-    const endOffset = endOffsets[index];
-    if (endOffset === undefined) break;
-    if (matchOffset < endOffset) {
-      indices.push(index);
-      matchOffset = joinedText.indexOf(substring, endOffset);
-    }
+    while ((endOffsets[index] as number) <= matchOffset) index += 1;
+    indices.push(index);
+    matchOffset = joinedText.indexOf(substring, endOffsets[index]);
   }
   return indices;
 }
