@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { Profiler } from 'react';
 import {
   AppState,
   BackHandler,
@@ -22,6 +23,8 @@ interface RenderAppOptions {
   store?: MemoryStore;
   services?: Partial<Services>;
   url?: string;
+  /** Called for each React commit. */
+  onCommit?: () => void;
 }
 
 /** Advances the fake timers by `milliseconds` and settles the promises they start. */
@@ -51,7 +54,11 @@ export async function renderApp(options: RenderAppOptions = {}) {
   const view = renderRouter('./app', {
     initialUrl: options.url,
     wrapper: ({ children }) => (
-      <ApplicationProvider services={services}>{children}</ApplicationProvider>
+      <Profiler id="app" onRender={() => options.onCommit?.()}>
+        <ApplicationProvider services={services}>
+          {children}
+        </ApplicationProvider>
+      </Profiler>
     ),
   });
   await advanceTime();
