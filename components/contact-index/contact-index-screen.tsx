@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IndexChips } from '@/components/contact-index/index-chips';
@@ -28,7 +28,8 @@ const NO_FILTERS: IndexFilters = {
 };
 
 function IndexContent() {
-  const entries = useDirectoryEntries();
+  // An import commits many batches, and the list beneath it need not render for each.
+  const entries = useDeferredValue(useDirectoryEntries());
   const { text, setText, query } = useSearchQuery();
   const [filters, setFilters] = useState(NO_FILTERS);
   const listedEntries = useListedEntries(entries, query, filters);
