@@ -1,24 +1,23 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import type { BoardSearch } from '@/components/board/use-board-search';
 import { FloatingBar } from '@/components/ui/floating-bar';
 import { IconButton } from '@/components/ui/icon-button';
-import { SCREEN_HEADER_HEIGHT } from '@/components/ui/screen-header';
+import { ScreenHeaderRow } from '@/components/ui/screen-header';
 import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useHardwareBack } from '@/components/ui/use-hardware-back';
 import { formatNumber } from '@/lib/text/format-count';
-import { SCREEN_MARGIN } from '@/lib/theme/metrics';
 import { MAX_COMPACT_FONT_SCALE } from '@/lib/theme/typography';
 
 export function BoardSearchHeader({ search }: { search: BoardSearch }) {
   useHardwareBack(search.close);
   return (
-    <View style={styles.header}>
+    <ScreenHeaderRow>
       <SearchField
         label="Find on board"
         placeholder="Find on board"
@@ -33,7 +32,7 @@ export function BoardSearchHeader({ search }: { search: BoardSearch }) {
         variant="onWood"
         onPress={search.close}
       />
-    </View>
+    </ScreenHeaderRow>
   );
 }
 
@@ -90,13 +89,6 @@ export function MatchStepper({
 }
 
 const styles = StyleSheet.create({
-  header: {
-    minHeight: SCREEN_HEADER_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: SCREEN_MARGIN,
-  },
   field: { flex: 1 },
   stepper: { top: 12, padding: 0 },
   noMatches: { paddingHorizontal: 20, paddingVertical: 10 },

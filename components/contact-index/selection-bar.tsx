@@ -20,7 +20,7 @@ import { pinContacts, unpinContacts } from '@/lib/state/actions/pin-actions';
 import { useApplication, useAppState } from '@/lib/state/application-context';
 import { selectContactsByIds } from '@/lib/state/selectors';
 import { formatCount } from '@/lib/text/format-count';
-import { PANEL_RADIUS, SHADOWS } from '@/lib/theme/metrics';
+import { OVERLAY_RADIUS, SHADOWS } from '@/lib/theme/metrics';
 import { createThemedStyles, type ColourToken } from '@/lib/theme/theme';
 import { MAX_COMPACT_FONT_SCALE } from '@/lib/theme/typography';
 
@@ -124,7 +124,7 @@ const useStyles = createThemedStyles((colours) => ({
   container: {
     marginHorizontal: 12,
     marginVertical: 8,
-    borderRadius: PANEL_RADIUS,
+    borderRadius: OVERLAY_RADIUS,
     borderWidth: 1,
     borderColor: colours.border,
     backgroundColor: colours.surface,

@@ -1,6 +1,7 @@
 import { ActivityIndicator, View } from 'react-native';
 
-import { usePersonListStyles } from '@/components/person-list/person-list';
+import { personListStyles } from '@/components/person-list/person-list';
+import { Panel } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
 import { PILL_RADIUS } from '@/lib/theme/metrics';
 import { createThemedStyles, useColour } from '@/lib/theme/theme';
@@ -11,10 +12,9 @@ const SKELETON_NAME_WIDTHS = [124, 156, 104, 142, 118, 164, 96, 134];
 /** A skeleton with the picker's layout, so that nothing moves when the list appears. */
 export function ImportLoading() {
   const styles = useStyles();
-  const listStyles = usePersonListStyles();
   const indicatorColour = useColour('primary');
   return (
-    <View style={listStyles.container}>
+    <View style={personListStyles.container}>
       <View
         accessible
         role="progressbar"
@@ -26,7 +26,7 @@ export function ImportLoading() {
           {LOADING_MESSAGE}
         </Text>
       </View>
-      <View aria-hidden style={listStyles.panel}>
+      <Panel aria-hidden style={personListStyles.panel}>
         {SKELETON_NAME_WIDTHS.map((width, index) => (
           <View key={width} style={[styles.row, { opacity: 1 - index / 9 }]}>
             <View style={styles.checkbox} />
@@ -36,7 +36,7 @@ export function ImportLoading() {
             </View>
           </View>
         ))}
-      </View>
+      </Panel>
     </View>
   );
 }

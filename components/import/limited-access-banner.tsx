@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { SCREEN_MARGIN } from '@/lib/theme/metrics';
+import { PANEL_RADIUS, SCREEN_MARGIN } from '@/lib/theme/metrics';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { MAX_COMPACT_FONT_SCALE } from '@/lib/theme/typography';
 
@@ -36,7 +36,7 @@ const useStyles = createThemedStyles((colours) => ({
     paddingLeft: 16,
     paddingRight: 4,
     paddingVertical: 6,
-    borderRadius: 16,
+    borderRadius: PANEL_RADIUS,
     backgroundColor: colours.selectedBackground,
   },
   message: { flex: 1 },

@@ -16,7 +16,7 @@ import {
 } from '@/lib/labels/label-board-layout';
 import type { Label } from '@/lib/labels/label-schema';
 import { MATERIAL_COLOURS } from '@/lib/theme/colours';
-import { MIN_TOUCH_SIZE, PILL_RADIUS, SHADOWS } from '@/lib/theme/metrics';
+import { PILL_RADIUS, SHADOWS, TOUCH_TARGET_STYLE } from '@/lib/theme/metrics';
 
 /** How far the remove button's target extends above and to the right of the card. */
 export const BUTTON_OVERHANG = 16;
@@ -83,13 +83,10 @@ const styles = StyleSheet.create({
   },
   card: { position: 'absolute', transformOrigin: 'top left' },
   removeButton: {
+    ...TOUCH_TARGET_STYLE,
     position: 'absolute',
     top: 0,
     right: 0,
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
   removeCircle: {
     width: 28,

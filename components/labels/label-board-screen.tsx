@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LabelBoardGrid } from '@/components/labels/label-board-grid';
@@ -8,22 +8,21 @@ import { LabelHeading } from '@/components/labels/label-heading';
 import { LabelNotFoundScreen } from '@/components/labels/label-not-found-screen';
 import { Button } from '@/components/ui/button';
 import { CorkTexture } from '@/components/ui/cork-texture';
+import { FloatingBar } from '@/components/ui/floating-bar';
 import { FRAME_WIDTH, FramedScreen } from '@/components/ui/framed-screen';
 import { IconButton } from '@/components/ui/icon-button';
 import { Paper } from '@/components/ui/paper';
 import { PinHead } from '@/components/ui/pin-head';
-import { SCREEN_HEADER_HEIGHT } from '@/components/ui/screen-header';
+import { ScreenHeaderRow } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { useNavigator } from '@/components/ui/use-navigator';
 import { useAppState } from '@/lib/state/application-context';
 import { selectLabelContactIds } from '@/lib/state/selectors';
-import { PILL_RADIUS, SCREEN_MARGIN, SHADOWS } from '@/lib/theme/metrics';
-import { createThemedStyles } from '@/lib/theme/theme';
+import { SCREEN_MARGIN } from '@/lib/theme/metrics';
 
 const TOOLBAR_HEIGHT = 56;
 
 function NoPeople({ bottomInset }: { bottomInset: number }) {
-  const styles = useStyles();
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -48,7 +47,6 @@ function NoPeople({ bottomInset }: { bottomInset: number }) {
 }
 
 export function LabelBoardScreen({ labelId }: { labelId: string }) {
-  const styles = useStyles();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { closeScreen, openLabelPeople } = useNavigator();
@@ -66,7 +64,7 @@ export function LabelBoardScreen({ labelId }: { labelId: string }) {
     <FramedScreen
       toastOffset={FRAME_WIDTH + toolbarTop}
       header={
-        <View style={styles.header}>
+        <ScreenHeaderRow>
           <IconButton
             label="Back"
             icon={ChevronLeft}
@@ -74,7 +72,7 @@ export function LabelBoardScreen({ labelId }: { labelId: string }) {
             onPress={closeScreen}
           />
           <LabelHeading label={label} isOnWood />
-        </View>
+        </ScreenHeaderRow>
       }
     >
       <CorkTexture width={window.width} height={window.height} />
@@ -86,7 +84,7 @@ export function LabelBoardScreen({ labelId }: { labelId: string }) {
       ) : (
         <NoPeople bottomInset={toolbarTop + SCREEN_MARGIN} />
       )}
-      <View style={[styles.toolbar, { bottom: toolbarBottom }]}>
+      <FloatingBar style={[styles.toolbar, { bottom: toolbarBottom }]}>
         <Button
           title="Add people"
           icon={UserPlus}
@@ -94,29 +92,13 @@ export function LabelBoardScreen({ labelId }: { labelId: string }) {
           onPress={() => openLabelPeople(labelId)}
           style={styles.addButton}
         />
-      </View>
+      </FloatingBar>
     </FramedScreen>
   );
 }
 
-const useStyles = createThemedStyles((colours) => ({
-  header: {
-    minHeight: SCREEN_HEADER_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: SCREEN_MARGIN,
-  },
-  toolbar: {
-    position: 'absolute',
-    alignSelf: 'center',
-    height: TOOLBAR_HEIGHT,
-    justifyContent: 'center',
-    paddingHorizontal: 6,
-    borderRadius: PILL_RADIUS,
-    backgroundColor: colours.surface,
-    boxShadow: SHADOWS.floating,
-  },
+const styles = StyleSheet.create({
+  toolbar: { height: TOOLBAR_HEIGHT, paddingHorizontal: 6 },
   addButton: { paddingHorizontal: 16 },
   noPeople: {
     flexGrow: 1,
@@ -126,4 +108,4 @@ const useStyles = createThemedStyles((colours) => ({
   },
   note: { maxWidth: 260, gap: 8, padding: 24, paddingTop: 40 },
   noteText: { textAlign: 'center' },
-}));
+});

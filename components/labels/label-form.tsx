@@ -11,7 +11,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LabelNameField } from '@/components/labels/label-name-field';
 import { LabelStrip } from '@/components/labels/label-strip';
-import { Button } from '@/components/ui/button';
 import { ColourSwatches } from '@/components/ui/colour-swatches';
 import { DiscardGuard } from '@/components/ui/discard-guard';
 import { KEYBOARD_SCROLL_PROPS } from '@/components/ui/keyboard-scroll-props';
@@ -68,14 +67,10 @@ export function LabelForm({
 
   return (
     <SheetScreen>
-      <SheetHeader title={title}>
-        <Button
-          title="Save"
-          size="compact"
-          onPress={submitForm}
-          style={styles.saveButton}
-        />
-      </SheetHeader>
+      <SheetHeader
+        title={title}
+        action={{ title: 'Save', onPress: submitForm }}
+      />
       <ScrollView
         {...KEYBOARD_SCROLL_PROPS}
         contentContainerStyle={[
@@ -115,7 +110,6 @@ export function LabelForm({
 }
 
 const styles = StyleSheet.create({
-  saveButton: { paddingHorizontal: 20 },
   content: { gap: 16, paddingHorizontal: SCREEN_MARGIN, paddingTop: 6 },
   // Seven 44-point targets fit one row of a 320-point screen only in its margins.
   swatches: {

@@ -7,7 +7,6 @@ import { NoContacts } from '@/components/person-list/no-contacts';
 import { PersonList } from '@/components/person-list/person-list';
 import { PersonRow } from '@/components/person-list/person-row';
 import { useSearchQuery } from '@/components/person-list/use-search-query';
-import { Button } from '@/components/ui/button';
 import { SheetHeader } from '@/components/ui/sheet-header';
 import { SheetScreen } from '@/components/ui/sheet-screen';
 import { useNavigator } from '@/components/ui/use-navigator';
@@ -59,14 +58,10 @@ export function LabelPeopleScreen({ labelId }: { labelId: string }) {
 
   return (
     <SheetScreen shrinksForKeyboard>
-      <SheetHeader title="Add people">
-        <Button
-          title="Done"
-          size="compact"
-          onPress={closeScreen}
-          style={styles.doneButton}
-        />
-      </SheetHeader>
+      <SheetHeader
+        title="Add people"
+        action={{ title: 'Done', onPress: closeScreen }}
+      />
       <View style={styles.heading}>
         <LabelHeading label={label} />
       </View>
@@ -92,7 +87,6 @@ export function LabelPeopleScreen({ labelId }: { labelId: string }) {
 }
 
 const styles = StyleSheet.create({
-  doneButton: { paddingHorizontal: 20 },
   heading: {
     flexDirection: 'row',
     paddingHorizontal: SCREEN_MARGIN,

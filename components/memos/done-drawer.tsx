@@ -18,7 +18,7 @@ import type { Memo } from '@/lib/memos/memo-schema';
 import { deleteMemo } from '@/lib/state/actions/memo-actions';
 import { useApplication } from '@/lib/state/application-context';
 import { formatNumber } from '@/lib/text/format-count';
-import { PANEL_RADIUS, SHADOWS } from '@/lib/theme/metrics';
+import { OVERLAY_RADIUS, SHADOWS } from '@/lib/theme/metrics';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { MAX_COMPACT_FONT_SCALE } from '@/lib/theme/typography';
 
@@ -104,8 +104,8 @@ const useStyles = createThemedStyles((colours) => ({
     left: 12,
     right: 12,
     bottom: 0,
-    borderTopLeftRadius: PANEL_RADIUS,
-    borderTopRightRadius: PANEL_RADIUS,
+    borderTopLeftRadius: OVERLAY_RADIUS,
+    borderTopRightRadius: OVERLAY_RADIUS,
     borderWidth: 1,
     borderBottomWidth: 0,
     borderColor: colours.border,

@@ -2,14 +2,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import User from 'lucide-react-native/icons/user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useContactName } from '@/components/memos/use-contact-name';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
+import { Panel } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { createThemedStyles } from '@/lib/theme/theme';
 
 interface MemoContactFieldProps {
   contactId: string | null;
@@ -22,10 +22,9 @@ export function MemoContactField({
   onPress,
   onUnlink,
 }: MemoContactFieldProps) {
-  const styles = useStyles();
   const contactName = useContactName(contactId);
   return (
-    <View style={styles.field}>
+    <Panel style={styles.field}>
       <Touchable onPress={onPress} style={styles.button}>
         <Icon icon={contactName ? User : UserPlus} colour="primary" />
         <View style={styles.text}>
@@ -52,20 +51,12 @@ export function MemoContactField({
           onPress={onUnlink}
         />
       )}
-    </View>
+    </Panel>
   );
 }
 
-const useStyles = createThemedStyles((colours) => ({
-  field: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: 4,
-    borderRadius: 16,
-    borderWidth: 1,
-    borderColor: colours.border,
-    backgroundColor: colours.surface,
-  },
+const styles = StyleSheet.create({
+  field: { flexDirection: 'row', alignItems: 'center', paddingRight: 4 },
   button: {
     flex: 1,
     minHeight: 62,
@@ -77,4 +68,4 @@ const useStyles = createThemedStyles((colours) => ({
     paddingVertical: 8,
   },
   text: { flex: 1 },
-}));
+});

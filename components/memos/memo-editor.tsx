@@ -86,14 +86,10 @@ export function MemoEditor({
         />
       ) : (
         <>
-          <SheetHeader title={isNew ? 'New memo' : 'Edit memo'}>
-            <Button
-              title="Save"
-              size="compact"
-              onPress={() => void submitForm()}
-              style={styles.saveButton}
-            />
-          </SheetHeader>
+          <SheetHeader
+            title={isNew ? 'New memo' : 'Edit memo'}
+            action={{ title: 'Save', onPress: () => void submitForm() }}
+          />
           <ScrollView
             contentContainerStyle={[
               styles.form,
@@ -137,7 +133,6 @@ export function MemoEditor({
 }
 
 const styles = StyleSheet.create({
-  saveButton: { paddingHorizontal: 22 },
   form: { gap: 16, paddingTop: 14, paddingHorizontal: SCREEN_MARGIN },
   swatches: { justifyContent: 'center', columnGap: 8 },
 });

@@ -1,15 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { NoSearchResults } from '@/components/person-list/no-search-results';
 import type { SearchQuery } from '@/components/person-list/use-search-query';
+import { Panel } from '@/components/ui/panel';
 import { SearchField } from '@/components/ui/search-field';
 import type { DirectoryEntry } from '@/lib/contacts/contact-directory';
 import { searchEntries } from '@/lib/search/search-entries';
 import { formatPersonCount } from '@/lib/text/format-count';
 import { SCREEN_MARGIN } from '@/lib/theme/metrics';
-import { createThemedStyles } from '@/lib/theme/theme';
 
 interface PersonListProps {
   /** Everyone who can be listed, before the search. */
@@ -21,10 +21,9 @@ interface PersonListProps {
 
 /** A search field above a virtualized list of people. Its sheet needs `shrinksForKeyboard`. */
 export function PersonList({ entries, search, renderRow }: PersonListProps) {
-  const styles = usePersonListStyles();
   const results = searchEntries(entries, search.query);
   return (
-    <View style={styles.container}>
+    <View style={personListStyles.container}>
       <SearchField
         placeholder={`Search ${formatPersonCount(entries.length)}`}
         value={search.text}
@@ -33,7 +32,7 @@ export function PersonList({ entries, search, renderRow }: PersonListProps) {
       {results.length === 0 ? (
         <NoSearchResults query={search.query} />
       ) : (
-        <View style={styles.panel}>
+        <Panel style={personListStyles.panel}>
           <FlashList
             // A new query starts at the top of its results.
             key={search.query}
@@ -43,25 +42,18 @@ export function PersonList({ entries, search, renderRow }: PersonListProps) {
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
           />
-        </View>
+        </Panel>
       )}
     </View>
   );
 }
 
-export const usePersonListStyles = createThemedStyles((colours) => ({
+export const personListStyles = StyleSheet.create({
   container: {
     flex: 1,
     gap: 12,
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: 12,
   },
-  panel: {
-    flex: 1,
-    overflow: 'hidden',
-    borderRadius: 16,
-    borderWidth: 1,
-    borderColor: colours.border,
-    backgroundColor: colours.surface,
-  },
-}));
+  panel: { flex: 1 },
+});

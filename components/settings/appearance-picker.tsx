@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { AppearancePreview } from '@/components/settings/appearance-preview';
-import { SettingsPanel } from '@/components/settings/settings-panel';
 import { CheckboxIndicator } from '@/components/ui/checkbox';
+import { Panel } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { setAppearance } from '@/lib/state/actions/settings-actions';
@@ -21,7 +21,7 @@ export function AppearancePicker() {
   const app = useApplication();
   const selectedAppearance = useAppState((state) => state.settings.appearance);
   return (
-    <SettingsPanel style={styles.panel}>
+    <Panel style={styles.panel}>
       <Text role="heading" variant="bodyMedium" style={styles.heading}>
         Appearance
       </Text>
@@ -52,7 +52,7 @@ export function AppearancePicker() {
           );
         })}
       </View>
-    </SettingsPanel>
+    </Panel>
   );
 }
 

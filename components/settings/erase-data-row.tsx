@@ -1,7 +1,7 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
-import { SettingsRow } from '@/components/settings/settings-panel';
+import { SettingsRow } from '@/components/settings/settings-row';
 import { ConfirmDialog } from '@/components/ui/dialog';
 import { formatEraseWarning } from '@/lib/settings/erase-warning';
 import { eraseAllData } from '@/lib/state/actions/data-actions';
@@ -34,7 +34,7 @@ export function EraseDataRow() {
     <>
       <SettingsRow
         title="Erase everything"
-        icon={Trash2}
+        icon={Trash}
         colour="error"
         onPress={() => setIsConfirming(true)}
       />

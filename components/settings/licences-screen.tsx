@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SettingsPanel } from '@/components/settings/settings-panel';
 import { SettingsScrollView } from '@/components/settings/settings-scroll-view';
+import { Panel } from '@/components/ui/panel';
 import { SheetHeader } from '@/components/ui/sheet-header';
 import { SheetScreen } from '@/components/ui/sheet-screen';
 import { Text } from '@/components/ui/text';
@@ -16,7 +16,7 @@ export function LicencesScreen() {
     <SheetScreen>
       <SheetHeader title="Font licences" />
       <SettingsScrollView>
-        <SettingsPanel style={styles.panel}>
+        <Panel style={styles.panel}>
           {FONT_COPYRIGHTS.map(({ fontName, notice }) => (
             <View key={fontName}>
               <Text role="heading" variant="bodyStrong">
@@ -30,8 +30,8 @@ export function LicencesScreen() {
           <Text variant="caption">
             Both fonts are used under the licence below.
           </Text>
-        </SettingsPanel>
-        <SettingsPanel style={styles.panel}>
+        </Panel>
+        <Panel style={styles.panel}>
           <Text role="heading" variant="bodyStrong">
             {OPEN_FONT_LICENCE_TITLE}
           </Text>
@@ -47,7 +47,7 @@ export function LicencesScreen() {
               ))}
             </View>
           ))}
-        </SettingsPanel>
+        </Panel>
       </SettingsScrollView>
     </SheetScreen>
   );

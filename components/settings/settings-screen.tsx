@@ -8,18 +8,17 @@ import { View } from 'react-native';
 import { AppearancePicker } from '@/components/settings/appearance-picker';
 import { EraseDataRow } from '@/components/settings/erase-data-row';
 import { PrivacyNote } from '@/components/settings/privacy-note';
-import {
-  SettingsPanel,
-  SettingsRow,
-} from '@/components/settings/settings-panel';
+import { SettingsRow } from '@/components/settings/settings-row';
 import { SettingsScrollView } from '@/components/settings/settings-scroll-view';
 import { Icon } from '@/components/ui/icon';
+import { Panel } from '@/components/ui/panel';
 import { SheetHeader } from '@/components/ui/sheet-header';
 import { SheetScreen } from '@/components/ui/sheet-screen';
 import { Text } from '@/components/ui/text';
 import { useNavigator } from '@/components/ui/use-navigator';
 import { formatInvalidRecordNotice } from '@/lib/state/actions/data-actions';
 import { useAppState } from '@/lib/state/application-context';
+import { PANEL_RADIUS } from '@/lib/theme/metrics';
 import { createThemedStyles } from '@/lib/theme/theme';
 
 function InvalidRecordNotice() {
@@ -45,17 +44,17 @@ export function SettingsScreen() {
         <InvalidRecordNotice />
         <AppearancePicker />
         <PrivacyNote />
-        <SettingsPanel>
+        <Panel>
           <SettingsRow title="Version" icon={Info} hasSeparator>
             <Text colour="textMuted">{Constants.expoConfig?.version}</Text>
           </SettingsRow>
           <SettingsRow title="Font licences" icon={Type} onPress={openLicences}>
             <Icon icon={ChevronRight} colour="textMuted" />
           </SettingsRow>
-        </SettingsPanel>
-        <SettingsPanel>
+        </Panel>
+        <Panel>
           <EraseDataRow />
-        </SettingsPanel>
+        </Panel>
       </SettingsScrollView>
     </SheetScreen>
   );
@@ -68,7 +67,7 @@ const useStyles = createThemedStyles((colours) => ({
     gap: 12,
     paddingHorizontal: 16,
     paddingVertical: 12,
-    borderRadius: 16,
+    borderRadius: PANEL_RADIUS,
     backgroundColor: colours.warningBackground,
   },
   noticeText: { flex: 1 },

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
-import { MIN_TOUCH_SIZE, PILL_RADIUS } from '@/lib/theme/metrics';
+import { PILL_RADIUS, TOUCH_TARGET_STYLE } from '@/lib/theme/metrics';
 import { useColour, type ColourToken } from '@/lib/theme/theme';
 
 const VARIANT_COLOURS = {
@@ -73,12 +73,7 @@ export function Checkbox({
 }
 
 const styles = StyleSheet.create({
-  target: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  target: TOUCH_TARGET_STYLE,
   box: {
     width: 23,
     height: 23,

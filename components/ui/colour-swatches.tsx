@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import type { TapeColour } from '@/lib/labels/label-schema';
 import { PAPER_PALETTES } from '@/lib/theme/colours';
-import { MIN_TOUCH_SIZE, PILL_RADIUS } from '@/lib/theme/metrics';
+import { PILL_RADIUS, TOUCH_TARGET_STYLE } from '@/lib/theme/metrics';
 import { createThemedStyles } from '@/lib/theme/theme';
 
 interface ColourSwatchesProps<Colour> {
@@ -60,12 +60,7 @@ export function ColourSwatches<Colour extends TapeColour>({
 
 const useStyles = createThemedStyles((colours) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap' },
-  target: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  target: TOUCH_TARGET_STYLE,
   ring: {
     padding: 2,
     borderRadius: PILL_RADIUS,

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Overlay } from '@/components/ui/overlay';
 import { Text } from '@/components/ui/text';
 import { useInitialFocus } from '@/components/ui/use-initial-focus';
-import { PANEL_RADIUS, SCREEN_MARGIN, SHADOWS } from '@/lib/theme/metrics';
+import { OVERLAY_RADIUS, SCREEN_MARGIN, SHADOWS } from '@/lib/theme/metrics';
 import { createThemedStyles } from '@/lib/theme/theme';
 
 interface DialogProps {
@@ -79,7 +79,7 @@ const useStyles = createThemedStyles((colours) => ({
     flexShrink: 1,
     width: '100%',
     maxWidth: 344,
-    borderRadius: PANEL_RADIUS,
+    borderRadius: OVERLAY_RADIUS,
     borderWidth: 1,
     borderColor: colours.border,
     backgroundColor: colours.surface,

@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { Icon } from '@/components/ui/icon';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import { MATERIAL_COLOURS } from '@/lib/theme/colours';
-import { MIN_TOUCH_SIZE, PILL_RADIUS } from '@/lib/theme/metrics';
+import { PILL_RADIUS, TOUCH_TARGET_STYLE } from '@/lib/theme/metrics';
 import { createThemedStyles, type ColourToken } from '@/lib/theme/theme';
 
 const ICON_COLOURS = {
@@ -43,13 +43,7 @@ export function IconButton({
 }
 
 const useStyles = createThemedStyles((colours) => ({
-  base: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: PILL_RADIUS,
-  },
+  base: { ...TOUCH_TARGET_STYLE, borderRadius: PILL_RADIUS },
   primary: { backgroundColor: colours.primary },
   secondary: {
     backgroundColor: colours.surface,

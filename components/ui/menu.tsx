@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useInitialFocus } from '@/components/ui/use-initial-focus';
 import { clampNumber, type Rectangle } from '@/lib/board/geometry';
-import { PANEL_RADIUS, SCREEN_MARGIN, SHADOWS } from '@/lib/theme/metrics';
+import { OVERLAY_RADIUS, SCREEN_MARGIN, SHADOWS } from '@/lib/theme/metrics';
 import { createThemedStyles } from '@/lib/theme/theme';
 
 const MENU_WIDTH = 260;
@@ -130,13 +130,13 @@ const useStyles = createThemedStyles((colours) => ({
   panel: {
     position: 'absolute',
     width: MENU_WIDTH,
-    borderRadius: PANEL_RADIUS,
+    borderRadius: OVERLAY_RADIUS,
     borderWidth: 1,
     borderColor: colours.border,
     backgroundColor: colours.surface,
     boxShadow: SHADOWS.floating,
   },
-  items: { borderRadius: PANEL_RADIUS },
+  items: { borderRadius: OVERLAY_RADIUS },
   item: {
     minHeight: 52,
     flexDirection: 'row',

@@ -3,7 +3,7 @@ import Svg, { G, Path } from 'react-native-svg';
 
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import { MATERIAL_COLOURS, PAPER_PALETTES } from '@/lib/theme/colours';
-import { MIN_TOUCH_SIZE, PILL_RADIUS } from '@/lib/theme/metrics';
+import { PILL_RADIUS, TOUCH_TARGET_STYLE } from '@/lib/theme/metrics';
 import { useColour } from '@/lib/theme/theme';
 
 const BODY_PATH =
@@ -81,12 +81,7 @@ export function PinToggle({
 }
 
 const styles = StyleSheet.create({
-  target: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  target: TOUCH_TARGET_STYLE,
   onPaper: {
     borderRadius: PILL_RADIUS,
     backgroundColor: MATERIAL_COLOURS.paperControl,

@@ -5,7 +5,11 @@ import { Text } from '@/components/ui/text';
 import { SCREEN_MARGIN } from '@/lib/theme/metrics';
 import { MAX_COMPACT_FONT_SCALE } from '@/lib/theme/typography';
 
-export const SCREEN_HEADER_HEIGHT = 60;
+const HEADER_HEIGHT = 60;
+
+export function ScreenHeaderRow({ children }: { children: ReactNode }) {
+  return <View style={styles.header}>{children}</View>;
+}
 
 interface ScreenHeaderProps {
   title: string;
@@ -26,7 +30,7 @@ export function ScreenHeader({
     maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
   };
   return (
-    <View style={styles.header}>
+    <ScreenHeaderRow>
       <View style={styles.titles}>
         <Text
           role="heading"
@@ -48,13 +52,13 @@ export function ScreenHeader({
         )}
       </View>
       {children}
-    </View>
+    </ScreenHeaderRow>
   );
 }
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: SCREEN_HEADER_HEIGHT,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useNavigator } from '@/components/ui/use-navigator';
@@ -13,11 +14,18 @@ interface SheetHeaderProps {
   title: string;
   /** Replaces Close with Back, for a second step inside one sheet. */
   onBack?: () => void;
-  /** Buttons, at the trailing edge. */
+  /** The primary button, at the trailing edge. */
+  action?: { title: string; onPress: () => void };
+  /** Other controls, at the trailing edge. */
   children?: ReactNode;
 }
 
-export function SheetHeader({ title, onBack, children }: SheetHeaderProps) {
+export function SheetHeader({
+  title,
+  onBack,
+  action,
+  children,
+}: SheetHeaderProps) {
   const { closeScreen } = useNavigator();
   return (
     <View style={styles.header}>
@@ -36,6 +44,7 @@ export function SheetHeader({ title, onBack, children }: SheetHeaderProps) {
         {title}
       </Text>
       {children}
+      {action && <Button {...action} size="compact" style={styles.action} />}
     </View>
   );
 }
@@ -50,4 +59,5 @@ const styles = StyleSheet.create({
     paddingBottom: 12,
   },
   title: { flex: 1 },
+  action: { paddingHorizontal: 20 },
 });

@@ -10,7 +10,12 @@ import { Touchable } from '@/components/ui/touchable';
 import { useKeyboardHeight } from '@/components/ui/use-keyboard-height';
 import { useApplication, useAppState } from '@/lib/state/application-context';
 import { dismissToast, type Toast } from '@/lib/state/toasts';
-import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SHADOWS } from '@/lib/theme/metrics';
+import {
+  MIN_TOUCH_SIZE,
+  PANEL_RADIUS,
+  SCREEN_MARGIN,
+  SHADOWS,
+} from '@/lib/theme/metrics';
 import { createThemedStyles } from '@/lib/theme/theme';
 
 const FADE_IN = FadeIn.duration(160).reduceMotion(ReduceMotion.Never);
@@ -92,7 +97,7 @@ const useStyles = createThemedStyles((colours) => ({
     alignItems: 'center',
     paddingLeft: 18,
     paddingRight: 6,
-    borderRadius: 16,
+    borderRadius: PANEL_RADIUS,
     backgroundColor: colours.toast,
     boxShadow: SHADOWS.floating,
   },

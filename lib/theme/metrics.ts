@@ -1,7 +1,18 @@
 export const SCREEN_MARGIN = 16;
 export const MIN_TOUCH_SIZE = 44;
-export const PANEL_RADIUS = 20;
+/** For a panel or a banner inside a screen. */
+export const PANEL_RADIUS = 16;
+/** For a dialog, a menu or a drawer above a screen. */
+export const OVERLAY_RADIUS = 20;
 export const PILL_RADIUS = 999;
+
+/** A square of the minimum touch size that centres its content. */
+export const TOUCH_TARGET_STYLE = {
+  width: MIN_TOUCH_SIZE,
+  height: MIN_TOUCH_SIZE,
+  alignItems: 'center',
+  justifyContent: 'center',
+} as const;
 
 export const PRESSED_OPACITY = 0.72;
 export const DISABLED_OPACITY = 0.4;

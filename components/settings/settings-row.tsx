@@ -1,16 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { createThemedStyles } from '@/lib/theme/theme';
-
-export function SettingsPanel({ style, ...props }: ViewProps) {
-  const styles = useStyles();
-  return <View style={[styles.panel, style]} {...props} />;
-}
 
 interface SettingsRowProps {
   title: string;
@@ -54,13 +49,6 @@ export function SettingsRow({
 }
 
 const useStyles = createThemedStyles((colours) => ({
-  panel: {
-    overflow: 'hidden',
-    borderRadius: 16,
-    borderWidth: 1,
-    borderColor: colours.border,
-    backgroundColor: colours.surface,
-  },
   row: {
     minHeight: 52,
     flexDirection: 'row',
