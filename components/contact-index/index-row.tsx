@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { PersonDetail, PersonName } from '@/components/person-list/person-text';
@@ -6,6 +6,7 @@ import { CheckboxIndicator } from '@/components/ui/checkbox';
 import { PinToggle } from '@/components/ui/pin-toggle';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useFontScale } from '@/components/ui/use-font-scale';
 import { formatNextBirthday } from '@/lib/contacts/birthday-list';
 import { getContactSubtitle } from '@/lib/contacts/contact-details';
 import { getNextBirthday } from '@/lib/contacts/next-birthday';
@@ -15,7 +16,7 @@ import { useAppState } from '@/lib/state/application-context';
 import { PAPER_PALETTES } from '@/lib/theme/colours';
 import { MIN_TOUCH_SIZE, PILL_RADIUS, SHADOWS } from '@/lib/theme/metrics';
 import { createThemedStyles } from '@/lib/theme/theme';
-import { MAX_FONT_SCALE, TEXT_STYLES } from '@/lib/theme/typography';
+import { TEXT_STYLES } from '@/lib/theme/typography';
 
 const TEXT_INDENT = 36;
 const PIN_MARGIN = 6;
@@ -60,7 +61,7 @@ export function IndexRow({
   onSetChecked,
 }: IndexRowProps) {
   const styles = useStyles();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const person = useAppState(useShallow((state) => selectRowFields(state, id)));
   const birthdayText = useAppState((state) =>
     showsBirthday ? selectBirthdayText(state, id) : undefined,

@@ -1,7 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
+
+import { useForegroundListener } from '@/components/ui/use-foreground-listener';
 
 const AUTOSAVE_DELAY_MS = 500;
 
@@ -20,16 +21,16 @@ export function useAutosave(save: () => void) {
 
   useEffect(() => {
     const removeBlurListener = navigation.addListener('blur', flushSave);
-    // Android stops timers in the background, and may then end the process.
-    const subscription = AppState.addEventListener('change', (status) => {
-      if (status !== 'active') flushSave();
-    });
     return () => {
       removeBlurListener();
-      subscription.remove();
       flushSave();
     };
   }, [navigation, flushSave]);
+
+  // Android stops timers in the background, and may then end the process.
+  useForegroundListener((isInForeground) => {
+    if (!isInForeground) flushSave();
+  });
 
   function scheduleSave() {
     setIsSavePending(true);

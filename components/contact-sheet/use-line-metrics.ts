@@ -1,10 +1,7 @@
 import { useWindowDimensions, type TextStyle } from 'react-native';
 
-import {
-  MAX_FONT_SCALE,
-  TEXT_STYLES,
-  type TextVariant,
-} from '@/lib/theme/typography';
+import { useFontScale } from '@/components/ui/use-font-scale';
+import { TEXT_STYLES, type TextVariant } from '@/lib/theme/typography';
 
 const LINE_HEIGHT = 44;
 const CAPTION_WIDTH = 78;
@@ -18,7 +15,7 @@ const MIN_TWO_COLUMN_WIDTH = 290;
  */
 export function useLineMetrics() {
   const window = useWindowDimensions();
-  const fontScale = Math.min(window.fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const lineHeight = Math.round(LINE_HEIGHT * Math.max(1, fontScale));
   return {
     lineHeight,

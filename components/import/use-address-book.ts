@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
+import { useForegroundListener } from '@/components/ui/use-foreground-listener';
 import {
   extendLimitedAccess,
   readAddressBook,
@@ -17,7 +17,6 @@ export function useAddressBook() {
   // Each new object starts one read.
   const [request, setRequest] = useState({ canPrompt: true });
   const [result, setResult] = useState<AddressBookResult>();
-  const hasResult = result !== undefined;
 
   useEffect(() => {
     let isCurrent = true;
@@ -35,14 +34,10 @@ export function useAddressBook() {
     };
   }, [app, request]);
 
-  useEffect(() => {
-    // The permission prompt itself takes the app out of `active` and back.
-    if (!hasResult) return;
-    const subscription = AppState.addEventListener('change', (status) => {
-      if (status === 'active') setRequest({ canPrompt: false });
-    });
-    return () => subscription.remove();
-  }, [hasResult]);
+  useForegroundListener((isInForeground) => {
+    // The permission prompt leaves and enters the foreground before the first result.
+    if (isInForeground && result) setRequest({ canPrompt: false });
+  });
 
   return {
     result,

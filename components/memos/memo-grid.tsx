@@ -25,6 +25,7 @@ import {
 } from '@/components/memos/folding-memo';
 import { MemoPlaceholder, MemoSquare } from '@/components/memos/memo-square';
 import type { MemoFolds } from '@/components/memos/use-memo-folds';
+import { useFontScale } from '@/components/ui/use-font-scale';
 import { useNavigator } from '@/components/ui/use-navigator';
 import { getGridMemos } from '@/lib/memos/memo-folds';
 import {
@@ -35,7 +36,7 @@ import {
   MEMO_MARGIN,
 } from '@/lib/memos/memo-layout';
 import type { Memo } from '@/lib/memos/memo-schema';
-import { MAX_FONT_SCALE, TEXT_STYLES } from '@/lib/theme/typography';
+import { TEXT_STYLES } from '@/lib/theme/typography';
 
 const CELL_TRANSITION = LinearTransition.duration(SHRINK_DURATION_MS);
 /** The end of the shrink, relative to the drawer's top-left corner: its icon. */
@@ -68,15 +69,13 @@ export function MemoGrid({
   const { folds, completeMemo, reopenMemo, releaseCell, removeFold } =
     memoFolds;
   const { openMemo } = useNavigator();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [gridHeight, setGridHeight] = useState(0);
   const listRef = useRef<FlashListRef<Memo>>(null);
 
   const gridMemos = getGridMemos(openMemos, folds);
-  const layout = getMemoLayout(
-    width,
-    TEXT_STYLES.field.lineHeight * Math.min(fontScale, MAX_FONT_SCALE),
-  );
+  const layout = getMemoLayout(width, TEXT_STYLES.field.lineHeight * fontScale);
 
   // A new memo is the first in the grid, which may be scrolled out of view.
   const firstCreatedAt = gridMemos[0]?.createdAt ?? '';

@@ -15,6 +15,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { TabScreen } from '@/components/ui/tab-screen';
+import { useFontScale } from '@/components/ui/use-font-scale';
 import { useNavigator } from '@/components/ui/use-navigator';
 import { useAppState } from '@/lib/state/application-context';
 import { selectDoneMemos, selectOpenMemos } from '@/lib/state/selectors';
@@ -41,7 +42,8 @@ const ALL_DONE_CONTENT = {
 
 export function MemosScreen() {
   const { openNewMemo } = useNavigator();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const openMemos = useAppState(selectOpenMemos);
   const doneMemos = useAppState(selectDoneMemos);
   const memoFolds = useMemoFolds();

@@ -1,6 +1,6 @@
-import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
+import { useRef } from 'react';
 
+import { useForegroundListener } from '@/components/ui/use-foreground-listener';
 import type { MemoFields } from '@/lib/state/actions/memo-actions';
 import { saveMemoDraft } from '@/lib/state/actions/memo-draft-actions';
 import { useApplication } from '@/lib/state/application-context';
@@ -15,21 +15,14 @@ export function useBackgroundDraft(
   unsavedFields: MemoFields | undefined,
 ): void {
   const app = useApplication();
-  const saveDraft = useEffectEvent(
-    () => unsavedFields && saveMemoDraft(app, memoId, unsavedFields),
-  );
+  const revertDraftRef = useRef<() => void>(undefined);
 
-  useEffect(() => {
-    let revertDraft: (() => void) | undefined;
-    const subscription = AppState.addEventListener('change', (status) => {
-      if (status === 'active') {
-        revertDraft?.();
-        revertDraft = undefined;
-      } else {
-        // iOS reports `inactive` and then `background`.
-        revertDraft ??= saveDraft();
-      }
-    });
-    return () => subscription.remove();
-  }, []);
+  useForegroundListener((isInForeground) => {
+    if (isInForeground) {
+      revertDraftRef.current?.();
+      revertDraftRef.current = undefined;
+    } else if (unsavedFields && !revertDraftRef.current) {
+      revertDraftRef.current = saveMemoDraft(app, memoId, unsavedFields);
+    }
+  });
 }

@@ -1,7 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { AppState, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useForegroundListener } from '@/components/ui/use-foreground-listener';
 import type { Services } from '@/lib/device/services';
 import { loadData, refreshToday } from '@/lib/state/actions/data-actions';
 import { createApplication } from '@/lib/state/application';
@@ -25,12 +26,12 @@ export function ApplicationProvider({
 
   useEffect(() => {
     void loadData(app);
-    const subscription = AppState.addEventListener('change', (status) => {
-      if (status === 'active') refreshToday(app);
-      else void app.writeQueue.flush();
-    });
-    return () => subscription.remove();
   }, [app]);
+
+  useForegroundListener((isInForeground) => {
+    if (isInForeground) refreshToday(app);
+    else void app.writeQueue.flush();
+  });
 
   useEffect(() => {
     const nextMidnight = new Date(today).setHours(24, 0, 1);
