@@ -126,7 +126,9 @@ module.exports = defineConfig([
   ),
   restrictImports(['lib/**/*.{ts,tsx}'], UI_IMPORT_PATTERN),
   restrictImports(
-    ['lib/{board,contacts,import,labels,memos,search,settings,text}/**/*.ts'],
+    [
+      'lib/{board,collections,contacts,import,labels,memos,search,settings,text}/**/*.ts',
+    ],
     UI_IMPORT_PATTERN,
     FRAMEWORK_IMPORT_PATTERN,
   ),

@@ -8,11 +8,15 @@ import {
   findNearestCard,
   sortCardsInReadingOrder,
 } from '@/lib/board/card-order';
-import { clampNumber, isCardInRectangle } from '@/lib/board/geometry';
-import { getViewportCentre, getVisibleRectangle } from '@/lib/board/viewport';
+import { clampNumber } from '@/lib/board/geometry';
+import { getViewportCentre } from '@/lib/board/viewport';
 import { centreViewportOnCard } from '@/lib/state/actions/viewport-actions';
 import { useApplication, useAppState } from '@/lib/state/application-context';
-import { selectPinnedContacts, selectViewport } from '@/lib/state/selectors';
+import {
+  selectIsAnyCardVisible,
+  selectPinnedContacts,
+  selectViewport,
+} from '@/lib/state/selectors';
 import { MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
 
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -20,16 +24,10 @@ const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** Shows a way back to the nearest card while none is in view. */
 export function BackToCardsButton() {
   const app = useApplication();
-  const isCardInView = useAppState((state) => {
-    const visibleRectangle = getVisibleRectangle(
-      selectViewport(state),
-      state.viewportSize,
-    );
-    return selectPinnedContacts(state).some((card) =>
-      isCardInRectangle(card, visibleRectangle),
-    );
-  });
-  if (isCardInView) return null;
+  const isAnyCardVisible = useAppState((state) =>
+    selectIsAnyCardVisible(state, selectPinnedContacts(state)),
+  );
+  if (isAnyCardVisible) return null;
 
   function showNearestCard() {
     const state = app.state.getState();

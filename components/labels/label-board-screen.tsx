@@ -17,7 +17,7 @@ import { ScreenHeaderRow } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { useNavigator } from '@/components/ui/use-navigator';
 import { useAppState } from '@/lib/state/application-context';
-import { selectLabelContactIds } from '@/lib/state/selectors';
+import { selectLabelContactCount } from '@/lib/state/selectors';
 import { SCREEN_MARGIN } from '@/lib/theme/metrics';
 
 const TOOLBAR_HEIGHT = 56;
@@ -52,7 +52,7 @@ export function LabelBoardScreen({ labelId }: { labelId: string }) {
   const { closeScreen, openLabelPeople } = useNavigator();
   const label = useAppState((state) => state.labels.get(labelId));
   const hasPeople = useAppState(
-    (state) => selectLabelContactIds(state, labelId).length > 0,
+    (state) => selectLabelContactCount(state, labelId) > 0,
   );
   if (!label) return <LabelNotFoundScreen />;
 

@@ -9,7 +9,7 @@ import {
 } from '@/lib/state/actions/label-actions';
 import { useApplication, useAppState } from '@/lib/state/application-context';
 import {
-  selectLabelContactIds,
+  selectLabelContactCount,
   selectSortedLabels,
 } from '@/lib/state/selectors';
 
@@ -38,8 +38,8 @@ export function NewLabelScreen({ contactId }: { contactId?: string }) {
 export function EditLabelScreen({ labelId }: { labelId: string }) {
   const app = useApplication();
   const labels = useAppState(selectSortedLabels);
-  const contactCount = useAppState(
-    (state) => selectLabelContactIds(state, labelId).length,
+  const contactCount = useAppState((state) =>
+    selectLabelContactCount(state, labelId),
   );
   const label = labels.find(({ id }) => id === labelId);
   if (!label) return <LabelNotFoundScreen />;

@@ -4,7 +4,7 @@ import { Tape } from '@/components/ui/tape';
 import { Text } from '@/components/ui/text';
 import type { Label } from '@/lib/labels/label-schema';
 import { useAppState } from '@/lib/state/application-context';
-import { selectLabelContactIds } from '@/lib/state/selectors';
+import { selectLabelContactCount } from '@/lib/state/selectors';
 import { formatPersonCount } from '@/lib/text/format-count';
 import { MAX_COMPACT_FONT_SCALE } from '@/lib/theme/typography';
 
@@ -15,8 +15,8 @@ interface LabelHeadingProps {
 
 /** A label's name on its tape, followed by the number of its people. */
 export function LabelHeading({ label, isOnWood = false }: LabelHeadingProps) {
-  const contactCount = useAppState(
-    (state) => selectLabelContactIds(state, label.id).length,
+  const contactCount = useAppState((state) =>
+    selectLabelContactCount(state, label.id),
   );
   return (
     <View style={styles.heading}>

@@ -18,7 +18,7 @@ import { useNavigator } from '@/components/ui/use-navigator';
 import type { Label } from '@/lib/labels/label-schema';
 import { deleteLabel, moveLabel } from '@/lib/state/actions/label-actions';
 import { useApplication, useAppState } from '@/lib/state/application-context';
-import { selectLabelContactIds } from '@/lib/state/selectors';
+import { selectLabelContactCount } from '@/lib/state/selectors';
 import { formatPersonCount } from '@/lib/text/format-count';
 import { SCREEN_MARGIN } from '@/lib/theme/metrics';
 
@@ -33,8 +33,8 @@ export function LabelRow({ label, index, isLast }: LabelRowProps) {
   const { openLabelBoard, openLabelEditor } = useNavigator();
   const { anchorRef, anchor, openMenu, closeMenu } = useMenuAnchor();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const contactCount = useAppState(
-    (state) => selectLabelContactIds(state, label.id).length,
+  const contactCount = useAppState((state) =>
+    selectLabelContactCount(state, label.id),
   );
 
   function moveToIndex(toIndex: number) {

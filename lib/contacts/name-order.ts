@@ -2,6 +2,7 @@ import {
   createSectionResolver,
   NON_LETTER_SECTION,
 } from '@/lib/contacts/section-letter';
+import { compareCodeUnits } from '@/lib/text/compare-code-units';
 
 export interface NamedRecord {
   id: string;
@@ -27,11 +28,6 @@ function createCollator(locale: string): Intl.Collator {
     // A device can report a tag that is not valid BCP 47, such as "en_US".
     return new Intl.Collator(undefined, COLLATOR_OPTIONS);
   }
-}
-
-function compareCodeUnits(left: string, right: string): number {
-  if (left === right) return 0;
-  return left < right ? -1 : 1;
 }
 
 /**

@@ -1,3 +1,4 @@
+import { appendToGroup, groupValues } from '@/lib/collections/group-values';
 import type { Contact } from '@/lib/contacts/contact-schema';
 import { extractEmailAddress } from '@/lib/contacts/email-address';
 import {
@@ -12,16 +13,6 @@ import { normalizeSearchText } from '@/lib/search/normalize-search-text';
 
 /** The national and international forms of a number share this many final digits. */
 const PHONE_KEY_LENGTH = 6;
-
-function appendToGroup<Value>(
-  groups: Map<string, Value[]>,
-  key: string,
-  value: Value,
-): void {
-  const group = groups.get(key);
-  if (group) group.push(value);
-  else groups.set(key, [value]);
-}
 
 function areNamesEqual(left: string, right: string): boolean {
   return (
@@ -47,12 +38,10 @@ function hasSamePhoneOrEmail(left: ImportedFields, right: ImportedFields) {
 export function createImportedContactFinder(
   contacts: Iterable<Contact>,
 ): (candidate: ImportCandidate) => Contact | undefined {
-  const contactsByDeviceId = new Map<string, Contact[]>();
-  for (const contact of contacts) {
-    if (contact.deviceContactId !== undefined) {
-      appendToGroup(contactsByDeviceId, contact.deviceContactId, contact);
-    }
-  }
+  const contactsByDeviceId = groupValues(contacts, (contact) => [
+    contact.deviceContactId,
+    contact,
+  ]);
   return (candidate) => {
     const contactsWithId = contactsByDeviceId.get(candidate.id) ?? [];
     return (

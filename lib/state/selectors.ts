@@ -1,9 +1,16 @@
-import { clampViewport, type Viewport } from '@/lib/board/viewport';
+import { isCardInRectangle } from '@/lib/board/geometry';
+import {
+  clampViewport,
+  getVisibleRectangle,
+  type Viewport,
+} from '@/lib/board/viewport';
+import { groupValues } from '@/lib/collections/group-values';
 import type { Contact } from '@/lib/contacts/contact-schema';
 import type { Label } from '@/lib/labels/label-schema';
 import type { Memo } from '@/lib/memos/memo-schema';
 import type { AppState } from '@/lib/state/app-state';
 import type { RecordCollectionName, Records } from '@/lib/state/record-changes';
+import { compareCodeUnits } from '@/lib/text/compare-code-units';
 
 const EMPTY_LIST: readonly never[] = [];
 
@@ -23,25 +30,6 @@ function createCollectionSelector<
   };
 }
 
-function groupValues<Item, Value>(
-  items: Iterable<Item>,
-  getEntry: (item: Item) => [key: string | undefined, value: Value],
-): Map<string | undefined, Value[]> {
-  const groups = new Map<string | undefined, Value[]>();
-  for (const item of items) {
-    const [key, value] = getEntry(item);
-    const group = groups.get(key);
-    if (group) group.push(value);
-    else groups.set(key, [value]);
-  }
-  return groups;
-}
-
-/** ISO timestamps sort as plain strings. */
-function compareTimestamps(left = '', right = ''): number {
-  return Number(left > right) - Number(left < right);
-}
-
 /** Sorts `memos` in place, latest first. */
 function sortMemosDescending(
   memos: Memo[],
@@ -49,7 +37,7 @@ function sortMemosDescending(
 ): Memo[] {
   return memos
     .reverse()
-    .sort((left, right) => compareTimestamps(right[field], left[field]));
+    .sort((left, right) => compareCodeUnits(right[field], left[field]));
 }
 
 export const selectPinnedContacts = createCollectionSelector(
@@ -65,7 +53,7 @@ export const selectSortedLabels = createCollectionSelector(
     [...labels.values()].sort(
       (left, right) =>
         left.order - right.order ||
-        compareTimestamps(left.createdAt, right.createdAt),
+        compareCodeUnits(left.createdAt, right.createdAt),
     ),
 );
 
@@ -92,7 +80,7 @@ const selectMemosByContactId = createCollectionSelector('memos', (memos) => {
   groups.delete(undefined);
   for (const group of groups.values())
     group.sort((left, right) =>
-      compareTimestamps(left.createdAt, right.createdAt),
+      compareCodeUnits(left.createdAt, right.createdAt),
     );
   return groups;
 });
@@ -135,6 +123,13 @@ export function selectLabelContactIds(
   return selectContactIdsByLabelId(records).get(labelId) ?? EMPTY_LIST;
 }
 
+export function selectLabelContactCount(
+  records: Records,
+  labelId: string,
+): number {
+  return selectLabelContactIds(records, labelId).length;
+}
+
 /** Returns the contacts that exist among `ids`, in the order of `ids`. */
 export function selectContactsByIds(
   records: Records,
@@ -154,4 +149,15 @@ export function selectViewport({ settings, viewportSize }: AppState): Viewport {
     },
     viewportSize,
   );
+}
+
+export function selectIsAnyCardVisible(
+  state: AppState,
+  cards: readonly Contact[],
+): boolean {
+  const visibleRectangle = getVisibleRectangle(
+    selectViewport(state),
+    state.viewportSize,
+  );
+  return cards.some((card) => isCardInRectangle(card, visibleRectangle));
 }

@@ -1,11 +1,6 @@
 import { getRandomTilt } from '@/lib/board/card-placement';
-import {
-  clampCardPosition,
-  isCardInRectangle,
-  type Point,
-} from '@/lib/board/geometry';
+import { clampCardPosition, type Point } from '@/lib/board/geometry';
 import { getGridPosition, getGridViewport } from '@/lib/board/grid-layout';
-import { getVisibleRectangle } from '@/lib/board/viewport';
 import type { Contact } from '@/lib/contacts/contact-schema';
 import { createNameComparator } from '@/lib/contacts/name-order';
 import { patchContacts } from '@/lib/state/actions/contact-actions';
@@ -17,6 +12,7 @@ import type { Application } from '@/lib/state/application';
 import { hasDiffs } from '@/lib/state/commit';
 import {
   selectContactsByIds,
+  selectIsAnyCardVisible,
   selectPinnedContacts,
   selectViewport,
 } from '@/lib/state/selectors';
@@ -105,16 +101,8 @@ export function arrangeCardsInGrid(app: Application): void {
 
 /** Moves the viewport to the first of `cards` unless one of them is in view. */
 function revealCards(app: Application, cards: readonly Contact[]): void {
-  const state = app.state.getState();
-  const visibleRectangle = getVisibleRectangle(
-    selectViewport(state),
-    state.viewportSize,
-  );
   const [firstCard] = cards;
-  if (
-    firstCard &&
-    !cards.some((card) => isCardInRectangle(card, visibleRectangle))
-  ) {
+  if (firstCard && !selectIsAnyCardVisible(app.state.getState(), cards)) {
     centreViewportOnCard(app, firstCard);
   }
 }

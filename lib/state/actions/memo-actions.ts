@@ -1,8 +1,8 @@
-import { MEMO_TEXT_MAX_LENGTH, type Memo } from '@/lib/memos/memo-schema';
+import type { Memo } from '@/lib/memos/memo-schema';
+import { sanitizeMemoText } from '@/lib/memos/memo-text';
 import { getTimestamp, type Application } from '@/lib/state/application';
 import { commitChanges } from '@/lib/state/commit';
 import { commitUndoableChanges } from '@/lib/state/undo';
-import { sanitizeText } from '@/lib/text/sanitize-text';
 
 export type MemoFields = Pick<Memo, 'text' | 'colour' | 'contactId'>;
 
@@ -12,10 +12,7 @@ export function saveMemo(
   memoId: string,
   fields: MemoFields,
 ): boolean {
-  const text = sanitizeText(fields.text, {
-    maxLength: MEMO_TEXT_MAX_LENGTH,
-    isMultiline: true,
-  });
+  const text = sanitizeMemoText(fields.text);
   if (text === '') return false;
 
   const timestamp = getTimestamp(app);
