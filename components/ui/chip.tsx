@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { Touchable, type TouchableProps } from '@/components/ui/touchable';
+import { Touchable } from '@/components/ui/touchable';
 import { MIN_TOUCH_SIZE, PILL_RADIUS } from '@/lib/theme/metrics';
 import { createThemedStyles } from '@/lib/theme/theme';
 
-interface ChipProps extends Pick<TouchableProps, 'disabled'> {
+interface ChipProps {
   /** The visible text, which is also the accessible name. */
   title: string;
   icon: LucideIcon;
@@ -17,7 +17,7 @@ interface ChipProps extends Pick<TouchableProps, 'disabled'> {
   onPress: () => void;
 }
 
-export function Chip({ title, icon, isChecked, ...props }: ChipProps) {
+export function Chip({ title, icon, isChecked, onPress }: ChipProps) {
   const styles = useStyles();
   const colour = isChecked ? 'primary' : 'text';
   return (
@@ -25,7 +25,7 @@ export function Chip({ title, icon, isChecked, ...props }: ChipProps) {
       role={isChecked === undefined ? 'button' : 'checkbox'}
       aria-checked={isChecked}
       style={styles.target}
-      {...props}
+      onPress={onPress}
     >
       <View style={[styles.chip, isChecked && styles.checkedChip]}>
         <Icon icon={isChecked ? Check : icon} size={16} colour={colour} />

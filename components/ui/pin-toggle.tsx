@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
-import { Touchable, type TouchableProps } from '@/components/ui/touchable';
+import { Touchable } from '@/components/ui/touchable';
 import { MATERIAL_COLOURS, PAPER_PALETTES } from '@/lib/theme/colours';
 import { PILL_RADIUS, TOUCH_TARGET_STYLE } from '@/lib/theme/metrics';
 import { useColour } from '@/lib/theme/theme';
@@ -11,7 +11,7 @@ const BODY_PATH =
 const NEEDLE_PATH = 'M14 17.4v7';
 const GLOSS_PATH = 'M12.7 8.2l-.4 5c-1.2.5-2.1 1.2-2.6 2.2';
 
-interface PinToggleProps extends Pick<TouchableProps, 'disabled'> {
+interface PinToggleProps {
   /** The accessible name. */
   label: string;
   isPinned: boolean;
@@ -24,7 +24,7 @@ export function PinToggle({
   label,
   isPinned,
   variant = 'plain',
-  ...props
+  onPress,
 }: PinToggleProps) {
   const outlineColour = useColour(
     variant === 'plain' ? 'textMuted' : 'onPaper',
@@ -35,7 +35,7 @@ export function PinToggle({
       aria-label={label}
       aria-checked={isPinned}
       style={[styles.target, variant === 'onPaper' && styles.onPaper]}
-      {...props}
+      onPress={onPress}
     >
       <Svg
         aria-hidden

@@ -17,14 +17,12 @@ interface SearchFieldProps {
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
-  onSubmit?: () => void;
   autoFocus?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 export function SearchField({
   label = 'Search',
-  onSubmit,
   style,
   ...inputProps
 }: SearchFieldProps) {
@@ -43,7 +41,6 @@ export function SearchField({
         enterKeyHint="search"
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        onSubmitEditing={onSubmit}
         style={styles.input}
         {...inputProps}
       />

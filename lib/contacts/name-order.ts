@@ -21,21 +21,12 @@ interface NameOrder {
 // The other options differ between the iOS and Android implementations in Hermes.
 const COLLATOR_OPTIONS = { sensitivity: 'base', numeric: true } as const;
 
-function createCollator(locale: string): Intl.Collator {
-  try {
-    return new Intl.Collator(locale, COLLATOR_OPTIONS);
-  } catch {
-    // A device can report a tag that is not valid BCP 47, such as "en_US".
-    return new Intl.Collator(undefined, COLLATOR_OPTIONS);
-  }
-}
-
 /**
  * Orders by section, then name, then id. Comparing sections first keeps each section
  * contiguous whatever the platform's collation data says.
  */
 export function createNameOrder(locale: string): NameOrder {
-  const collator = createCollator(locale);
+  const collator = new Intl.Collator(locale, COLLATOR_OPTIONS);
   // Each collator call is a native call on Android, and section pairs repeat.
   const orderBySectionPair = new Map<string, number>();
 
