@@ -9,7 +9,7 @@ import type { ViewportControl } from '@/components/board/animated-viewport';
 import { BoardCard } from '@/components/board/board-card';
 import type { CardDrag } from '@/components/board/card-drag';
 import { useBoardGesture } from '@/components/board/use-board-gesture';
-import { usePulsedContactId } from '@/components/board/use-card-pulse';
+import { usePulsedContactId } from '@/components/board/use-pulsed-contact-id';
 import { useMountedCards } from '@/components/board/use-mounted-cards';
 import { CorkTexture } from '@/components/ui/cork-texture';
 import { useNavigator } from '@/components/ui/use-navigator';

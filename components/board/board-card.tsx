@@ -19,7 +19,7 @@ import {
 import { PinHead } from '@/components/ui/pin-head';
 import { CARD_HEIGHT, CARD_WIDTH } from '@/lib/board/geometry';
 import type { Contact } from '@/lib/contacts/contact-schema';
-import { nudgeCard } from '@/lib/state/actions/board-actions';
+import { moveCardByStep } from '@/lib/state/actions/board-actions';
 import { useApplication } from '@/lib/state/application-context';
 import { SHADOWS } from '@/lib/theme/metrics';
 
@@ -63,7 +63,7 @@ export const BoardCard = memo(function BoardCard({
     nativeEvent: { actionName },
   }: AccessibilityActionEvent) {
     const moveAction = MOVE_ACTIONS.find(({ name }) => name === actionName);
-    if (moveAction) nudgeCard(app, contact.id, moveAction.direction);
+    if (moveAction) moveCardByStep(app, contact.id, moveAction.direction);
     else if (actionName === 'longpress') onOpenMenu(contact.id);
     else onOpen(contact.id);
   }

@@ -40,7 +40,7 @@ function CardTapes({ labels }: { labels: readonly Label[] }) {
   );
 }
 
-/** What is written and stuck on a card's paper. */
+/** The text and badges of a card. */
 export function CardContent({
   contact,
   badges,

@@ -15,7 +15,7 @@ import type { CardGeometry } from '@/lib/board/hit-test';
 import { moveCard } from '@/lib/state/actions/board-actions';
 import { useApplication, useAppState } from '@/lib/state/application-context';
 
-interface BoardGestureOptions extends ViewportControl {
+interface UseBoardGestureOptions extends ViewportControl {
   drag: SharedValue<CardDrag | undefined>;
   mountedCards: readonly CardGeometry[];
   /** The card that is drawn above the others regardless of its `z`. */
@@ -29,7 +29,7 @@ export function useBoardGesture({
   mountedCards,
   raisedContactId,
   ...options
-}: BoardGestureOptions) {
+}: UseBoardGestureOptions) {
   const { drag, animatedViewport } = options;
   const app = useApplication();
   const isLocked = useAppState((state) => state.settings.isBoardLocked);

@@ -53,7 +53,7 @@ export function ContactSheet({ initialContact }: { initialContact: Contact }) {
       selectContactLabels(state, contactId).length > 0 ||
       selectContactMemos(state, contactId).length > 0,
   );
-  const hasInputToLose =
+  const hasUnsavedInput =
     needsName &&
     (hasLinkedRecords ||
       Object.values(sanitizeContactDetails(draft)).some(Boolean));
@@ -76,7 +76,7 @@ export function ContactSheet({ initialContact }: { initialContact: Contact }) {
         title={isNameHidden && hasName ? draft.name : undefined}
         colour={draft.colour}
         isPinned={draft.pinned}
-        isKept={!needsName && (isStored || isSavePending || isDeleted)}
+        isPersistable={!needsName && (isStored || isSavePending || isDeleted)}
         isSavePending={isSavePending}
         flushSave={flushSave}
         onPinnedChange={setPinned}
@@ -170,7 +170,7 @@ export function ContactSheet({ initialContact }: { initialContact: Contact }) {
         </RuledRow>
       </ScrollView>
       <DiscardGuard
-        hasChanges={hasInputToLose}
+        hasChanges={hasUnsavedInput}
         shouldClose={isDeleted}
         title="Discard this card?"
         message="A card needs a name to be kept. Without one, what you added here will be lost."

@@ -26,14 +26,14 @@ const STATUS_OPTIONS = {
 
 interface SaveStatusProps {
   /** False for a new contact that closing the sheet would discard. */
-  isKept: boolean;
+  isPersistable: boolean;
   isSavePending: boolean;
 }
 
-function SaveStatus({ isKept, isSavePending }: SaveStatusProps) {
+function SaveStatus({ isPersistable, isSavePending }: SaveStatusProps) {
   const writeStatus = useAppState((state) => state.saveStatus);
   const status = isSavePending ? 'saving' : writeStatus;
-  const { icon, title } = STATUS_OPTIONS[isKept ? status : 'unstored'];
+  const { icon, title } = STATUS_OPTIONS[isPersistable ? status : 'unstored'];
   return (
     <View style={styles.status}>
       <Icon icon={icon} size={15} colour="onPaperMuted" />
@@ -64,7 +64,7 @@ export function ContactToolbar({
   title,
   colour,
   isPinned,
-  isKept,
+  isPersistable,
   isSavePending,
   flushSave,
   onPinnedChange,
@@ -96,9 +96,12 @@ export function ContactToolbar({
             {title}
           </Text>
         )}
-        <SaveStatus isKept={isKept} isSavePending={isSavePending} />
+        <SaveStatus
+          isPersistable={isPersistable}
+          isSavePending={isSavePending}
+        />
       </View>
-      {isPinned && isKept && (
+      {isPinned && isPersistable && (
         <IconButton
           label="Show on board"
           icon={LocateFixed}

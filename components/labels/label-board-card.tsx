@@ -38,7 +38,7 @@ export function LabelBoardCard({
 }: LabelBoardCardProps) {
   const { openContact } = useNavigator();
   const allBadges = useCardBadges(contact);
-  // Every card here has `label`, so only the other labels say anything.
+  // Every card here has `label`, so its badge is omitted.
   const badges = {
     ...allBadges,
     labels: allBadges.labels.filter(({ id }) => id !== label.id),

@@ -66,7 +66,7 @@ export function NoLabels() {
   );
 }
 
-/** The suggestions that are still on offer, for the end of the list of `labels`. */
+/** The list footer with the suggestions whose names are not in `labels`. */
 export function RemainingSuggestions({ labels }: { labels: readonly Label[] }) {
   const suggestions = getLabelSuggestions(labels);
   if (suggestions.length === 0) return null;

@@ -83,19 +83,19 @@ export function* generateFreeGridPositions(
 ): Generator<Point, never> {
   const getCellDistance = (index: number) =>
     getDistance(getCardCentre(getGridPosition(index)), centre);
-  const cellIndexes = Array.from(
+  const cellIndices = Array.from(
     { length: GRID_CELL_COUNT },
     (_, index) => index,
   ).sort((left, right) => getCellDistance(left) - getCellDistance(right));
 
-  for (const index of cellIndexes) {
+  for (const index of cellIndices) {
     const position = getGridPosition(index);
     const cell = { ...position, width: CARD_WIDTH, height: CARD_HEIGHT };
     if (!cards.some((card) => isCardInRectangle(card, cell))) yield position;
   }
   const cardPositionKeys = new Set(cards.map(getPositionKey));
   for (let layer = 1; ; layer += 1) {
-    for (const index of cellIndexes) {
+    for (const index of cellIndices) {
       const position = getGridPosition(layer * GRID_CELL_COUNT + index);
       if (!cardPositionKeys.has(getPositionKey(position))) yield position;
     }

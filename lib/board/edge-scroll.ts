@@ -19,5 +19,6 @@ export function getEdgeScrollVelocity(
   const edgeDistance = isTowardStart ? position : viewportLength - position;
   const speed =
     clampNumber(1 - edgeDistance / EDGE_ZONE_WIDTH, 0, 1) * MAX_SPEED;
+  // `-speed` would be -0 for a speed of 0, which `Object.is` distinguishes from 0.
   return isTowardStart ? speed : 0 - speed;
 }

@@ -35,12 +35,12 @@ export function selectChunkKeys(
   collection: CollectionName,
   keys: Iterable<string>,
 ): string[] {
-  const chunkIndexes = new Set<number>();
+  const chunkIndices = new Set<number>();
   for (const key of keys) {
     const match = CHUNK_KEY.exec(key);
-    if (match?.[1] === collection) chunkIndexes.add(Number(match[2] ?? 0));
+    if (match?.[1] === collection) chunkIndices.add(Number(match[2] ?? 0));
   }
-  return [...chunkIndexes]
+  return [...chunkIndices]
     .sort((first, second) => first - second)
     .map((chunkIndex) => getChunkKey(collection, chunkIndex));
 }

@@ -19,7 +19,7 @@ import {
 import { showNotice } from '@/lib/state/toasts';
 import { commitUndoableChanges, revertUndoEntry } from '@/lib/state/undo';
 
-const NUDGE_DISTANCE = 50;
+const MOVE_STEP_DISTANCE = 50;
 
 /**
  * Moves the card to `position`, clamped to the canvas, above all other cards.
@@ -108,7 +108,7 @@ function revealCards(app: Application, cards: readonly Contact[]): void {
 }
 
 /** Moves the card one step along the unit vector `direction` and keeps it in view. */
-export function nudgeCard(
+export function moveCardByStep(
   app: Application,
   contactId: string,
   direction: Point,
@@ -116,8 +116,8 @@ export function nudgeCard(
   const contact = app.state.getState().contacts.get(contactId);
   if (!contact) return;
   moveCard(app, contactId, {
-    x: contact.x + direction.x * NUDGE_DISTANCE,
-    y: contact.y + direction.y * NUDGE_DISTANCE,
+    x: contact.x + direction.x * MOVE_STEP_DISTANCE,
+    y: contact.y + direction.y * MOVE_STEP_DISTANCE,
   });
   revealCards(app, selectContactsByIds(app.state.getState(), [contactId]));
 }
