@@ -21,6 +21,13 @@ function emulatePhoneWidth(): void {
   });
 }
 
+/** A phone draws no focus outline, and draws an input above its earlier siblings. */
+function emulateInputStyles(): void {
+  addStyleSheet(`
+    input:not([type='date']), textarea { outline: none; }
+    textarea { position: relative; }`);
+}
+
 /** Makes a textarea grow with its text, report its scroll position and honour "next". */
 function emulateMultilineInputs(): void {
   addStyleSheet('textarea { field-sizing: content; }');
@@ -88,6 +95,7 @@ function suppressCanvasMouseEvents(): void {
 /** Removes the differences from a phone that would otherwise show in the preview. */
 export function emulatePhone(): void {
   emulatePhoneWidth();
+  emulateInputStyles();
   emulateMultilineInputs();
   emulateCoveredScreenLayout();
   suppressCanvasMouseEvents();

@@ -2,13 +2,11 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { getContactSubtitle } from '@/lib/contacts/contact-details';
 import type { Contact } from '@/lib/contacts/contact-schema';
-import { getNextBirthday } from '@/lib/contacts/next-birthday';
+import { isBirthdayUpcoming } from '@/lib/contacts/next-birthday';
 import type { Label } from '@/lib/labels/label-schema';
 import { useAppState } from '@/lib/state/application-context';
 import { selectContactLabels, selectContactMemos } from '@/lib/state/selectors';
 import { formatCount } from '@/lib/text/format-count';
-
-const UPCOMING_BIRTHDAY_DAY_COUNT = 7;
 
 export interface CardBadges {
   labels: readonly Label[];
@@ -25,10 +23,7 @@ export function useCardBadges(contact: Contact): CardBadges {
       selectContactMemos(state, contact.id).filter((memo) => !memo.done).length,
   );
   const today = useAppState((state) => state.today);
-  const nextBirthday = getNextBirthday(contact, today);
-  const hasUpcomingBirthday =
-    nextBirthday !== undefined &&
-    nextBirthday.daysUntil <= UPCOMING_BIRTHDAY_DAY_COUNT;
+  const hasUpcomingBirthday = isBirthdayUpcoming(contact, today);
   return { labels, openMemoCount, hasUpcomingBirthday };
 }
 

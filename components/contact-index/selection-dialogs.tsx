@@ -8,11 +8,11 @@ import { Tape } from '@/components/ui/tape';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useNavigator } from '@/components/ui/use-navigator';
+import { describeContacts } from '@/lib/contacts/describe-contacts';
 import { PAPER_COLOURS } from '@/lib/contacts/paper-colour';
 import { getContactLabelId, type Label } from '@/lib/labels/label-schema';
 import {
   deleteContacts,
-  describeContacts,
   setContactsColour,
 } from '@/lib/state/actions/contact-actions';
 import { addContactsToLabel } from '@/lib/state/actions/label-actions';

@@ -2,7 +2,7 @@ import type { IndexRowHandlers } from '@/components/contact-index/index-row';
 import type { Selection } from '@/components/contact-index/use-selection';
 import { useDoubleTapGuard } from '@/components/ui/use-double-tap-guard';
 import { useNavigator } from '@/components/ui/use-navigator';
-import { describeContacts } from '@/lib/state/actions/contact-actions';
+import { describeContacts } from '@/lib/contacts/describe-contacts';
 import { pinContact, unpinContacts } from '@/lib/state/actions/pin-actions';
 import { useApplication } from '@/lib/state/application-context';
 import { selectContactsByIds } from '@/lib/state/selectors';

@@ -10,8 +10,8 @@ import {
   formatBirthday,
   getBirthday,
   getBirthdayFields,
-  type BirthdayFields,
 } from '@/lib/contacts/birthday';
+import type { BirthdayFields } from '@/lib/contacts/next-birthday';
 import { useApplication } from '@/lib/state/application-context';
 
 interface BirthdayFieldProps extends BirthdayFields {

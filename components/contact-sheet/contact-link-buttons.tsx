@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import type { Contact } from '@/lib/contacts/contact-schema';
 import { getMailUrl, getPhoneUrl } from '@/lib/contacts/contact-urls';
+import { openLink } from '@/lib/state/actions/link-actions';
 import { useApplication } from '@/lib/state/application-context';
-import { showNotice } from '@/lib/state/toasts';
 
 interface ContactLinkButtonsProps extends Pick<Contact, 'phone' | 'email'> {
   flushSave: () => void;
@@ -40,12 +40,9 @@ export function ContactLinkButtons({
     },
   ];
 
-  async function openLink(url: string, failureMessage: string) {
-    // The system may end this process while the other app is in front.
+  function handlePress(url: string, failureMessage: string) {
     flushSave();
-    await app.writeQueue.flush();
-    const isOpened = await app.services.linkOpener.openUrl(url);
-    if (!isOpened) showNotice(app, failureMessage);
+    void openLink(app, url, failureMessage);
   }
 
   return (
@@ -58,7 +55,7 @@ export function ContactLinkButtons({
           variant="onPaper"
           size="compact"
           disabled={!url}
-          onPress={() => url && void openLink(url, failureMessage)}
+          onPress={() => url && handlePress(url, failureMessage)}
           style={styles.button}
         />
       ))}

@@ -87,12 +87,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 20,
     paddingBottom: 10,
   },
-  // Positioned, so that a browser also draws it above the paper's gradient.
-  input: {
-    position: 'relative',
-    flex: 1,
-    fontSize: 19,
-    textAlignVertical: 'top',
-  },
+  input: { flex: 1, fontSize: 19, textAlignVertical: 'top' },
   counter: { alignSelf: 'flex-end' },
 });

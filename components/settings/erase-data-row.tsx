@@ -4,20 +4,8 @@ import { useState } from 'react';
 import { SettingsRow } from '@/components/settings/settings-row';
 import { ConfirmDialog } from '@/components/ui/dialog';
 import { formatEraseWarning } from '@/lib/settings/erase-warning';
-import { eraseAllData } from '@/lib/state/actions/data-actions';
-import type { Application } from '@/lib/state/application';
+import { eraseAllDataWithNotice } from '@/lib/state/actions/data-actions';
 import { useApplication, useAppState } from '@/lib/state/application-context';
-import { showNotice } from '@/lib/state/toasts';
-
-async function eraseAndReport(app: Application) {
-  await eraseAllData(app);
-  showNotice(
-    app,
-    app.state.getState().saveStatus === 'failed'
-      ? 'Not erased yet. Your data is still on this phone.'
-      : 'Everything erased',
-  );
-}
 
 export function EraseDataRow() {
   const app = useApplication();
@@ -45,7 +33,7 @@ export function EraseDataRow() {
           confirmTitle="Erase for good"
           onConfirm={() => {
             setIsConfirming(false);
-            void eraseAndReport(app);
+            void eraseAllDataWithNotice(app);
           }}
           onCancel={() => setIsConfirming(false)}
         />

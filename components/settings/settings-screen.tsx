@@ -16,7 +16,7 @@ import { SheetHeader } from '@/components/ui/sheet-header';
 import { SheetScreen } from '@/components/ui/sheet-screen';
 import { Text } from '@/components/ui/text';
 import { useNavigator } from '@/components/ui/use-navigator';
-import { formatInvalidRecordNotice } from '@/lib/state/actions/data-actions';
+import { formatInvalidRecordNotice } from '@/lib/settings/invalid-record-notice';
 import { useAppState } from '@/lib/state/application-context';
 import { PANEL_RADIUS } from '@/lib/theme/metrics';
 import { createThemedStyles } from '@/lib/theme/theme';

@@ -72,11 +72,5 @@ export function TextInput({
 }
 
 const styles = StyleSheet.create({
-  input: {
-    minWidth: 0,
-    padding: 0,
-    includeFontPadding: false,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: { minWidth: 0, padding: 0, includeFontPadding: false },
 });

@@ -1,5 +1,7 @@
-import type { ContactDetails } from '@/lib/contacts/contact-schema';
-import { getDayCountOfMonth } from '@/lib/contacts/next-birthday';
+import {
+  getDayCountOfMonth,
+  type BirthdayFields,
+} from '@/lib/contacts/next-birthday';
 
 /** A leap year, so that a birthday without a year can be 29 February. */
 const DEFAULT_YEAR = 2000;
@@ -13,11 +15,6 @@ export interface Birthday {
   day: number;
   year?: number;
 }
-
-export type BirthdayFields = Pick<
-  ContactDetails,
-  'birthdayMonth' | 'birthdayDay' | 'birthdayYear'
->;
 
 export function getBirthday(fields: BirthdayFields): Birthday | undefined {
   const { birthdayMonth: month, birthdayDay: day, birthdayYear: year } = fields;

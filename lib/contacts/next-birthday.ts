@@ -1,6 +1,12 @@
 import type { Contact } from '@/lib/contacts/contact-schema';
 
 const DAY_MS = 86_400_000;
+const UPCOMING_BIRTHDAY_DAY_COUNT = 7;
+
+export type BirthdayFields = Pick<
+  Contact,
+  'birthdayMonth' | 'birthdayDay' | 'birthdayYear'
+>;
 
 export interface NextBirthday {
   /** 0 on the birthday itself. */
@@ -15,7 +21,7 @@ export function getDayCountOfMonth(year: number, month: number): number {
 
 /** Counts from the local calendar day of `today`. 29 February is 28 February in other years. */
 export function getNextBirthday(
-  contact: Pick<Contact, 'birthdayMonth' | 'birthdayDay' | 'birthdayYear'>,
+  contact: BirthdayFields,
   today: Date,
 ): NextBirthday | undefined {
   const { birthdayMonth: month, birthdayDay: day, birthdayYear } = contact;
@@ -37,4 +43,14 @@ export function getNextBirthday(
     daysUntil: getDaysUntil(year),
     age: birthdayYear === undefined ? undefined : year - birthdayYear,
   };
+}
+
+export function isBirthdayUpcoming(
+  contact: BirthdayFields,
+  today: Date,
+): boolean {
+  const birthday = getNextBirthday(contact, today);
+  return (
+    birthday !== undefined && birthday.daysUntil <= UPCOMING_BIRTHDAY_DAY_COUNT
+  );
 }

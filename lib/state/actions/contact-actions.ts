@@ -2,6 +2,7 @@ import { getCascadedPosition, getRandomTilt } from '@/lib/board/card-placement';
 import { getViewportCentre } from '@/lib/board/viewport';
 import { sanitizeContactDetails } from '@/lib/contacts/contact-details';
 import type { Contact, ContactDetails } from '@/lib/contacts/contact-schema';
+import { describeContacts } from '@/lib/contacts/describe-contacts';
 import {
   getPaperColourByIndex,
   type PaperColour,
@@ -17,7 +18,6 @@ import {
 } from '@/lib/state/selectors';
 import { showNotice } from '@/lib/state/toasts';
 import { commitUndoableChanges } from '@/lib/state/undo';
-import { formatPersonCount } from '@/lib/text/format-count';
 
 /** Returns the contacts that their patch changes, with the patch applied. */
 export function patchContacts(
@@ -32,14 +32,6 @@ export function patchContacts(
       ? [{ ...contact, ...patch, updatedAt }]
       : [];
   });
-}
-
-/** Returns the name of a single contact, or the number of several. */
-export function describeContacts(contacts: readonly Contact[]): string {
-  const [contact] = contacts;
-  return contact && contacts.length === 1
-    ? contact.name
-    : formatPersonCount(contacts.length);
 }
 
 /** Builds an empty, unpinned, unstored contact. `offset` is its index in a batch. */

@@ -1,6 +1,7 @@
 import { clampCardPosition } from '@/lib/board/geometry';
 import type { Contact } from '@/lib/contacts/contact-schema';
 import { renameDuplicateLabels } from '@/lib/labels/duplicate-label-names';
+import { formatInvalidRecordNotice } from '@/lib/settings/invalid-record-notice';
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings-schema';
 import { EMPTY_DATA } from '@/lib/state/app-state';
 import type { Application } from '@/lib/state/application';
@@ -9,10 +10,9 @@ import {
   getReferenceRepairs,
   isChangedByPatch,
 } from '@/lib/state/record-changes';
-import { showToast } from '@/lib/state/toasts';
+import { showNotice, showToast } from '@/lib/state/toasts';
 import { UnsupportedFormatError } from '@/lib/storage/storage-errors';
 import type { Store } from '@/lib/storage/store';
-import { formatCount } from '@/lib/text/format-count';
 
 function clampContactPosition(contact: Contact): Contact {
   const position = clampCardPosition(contact);
@@ -49,10 +49,6 @@ async function readData(store: Store) {
       0,
     ),
   };
-}
-
-export function formatInvalidRecordNotice(invalidRecordCount: number): string {
-  return `${formatCount(invalidRecordCount, 'saved item')} couldn't be read. Nothing was deleted.`;
 }
 
 /** Loads the stored data and repairs it in memory. A load never writes. */
@@ -92,6 +88,16 @@ export async function eraseAllData(app: Application): Promise<void> {
   app.writeQueue.enqueueClear();
   app.state.setState(EMPTY_DATA);
   await app.writeQueue.flush();
+}
+
+export async function eraseAllDataWithNotice(app: Application): Promise<void> {
+  await eraseAllData(app);
+  showNotice(
+    app,
+    app.state.getState().saveStatus === 'failed'
+      ? 'Not erased yet. Your data is still on this phone.'
+      : 'Everything erased',
+  );
 }
 
 export function refreshToday(app: Application): void {

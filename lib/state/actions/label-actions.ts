@@ -1,6 +1,6 @@
+import { describeContacts } from '@/lib/contacts/describe-contacts';
 import { sanitizeLabelName } from '@/lib/labels/label-name';
 import { getContactLabelId, type Label } from '@/lib/labels/label-schema';
-import { describeContacts } from '@/lib/state/actions/contact-actions';
 import { getTimestamp, type Application } from '@/lib/state/application';
 import { commitChanges } from '@/lib/state/commit';
 import { selectContactsByIds, selectSortedLabels } from '@/lib/state/selectors';

@@ -4,10 +4,8 @@ import {
 } from '@/lib/board/card-placement';
 import { getViewportCentre } from '@/lib/board/viewport';
 import type { Contact } from '@/lib/contacts/contact-schema';
-import {
-  describeContacts,
-  patchContacts,
-} from '@/lib/state/actions/contact-actions';
+import { describeContacts } from '@/lib/contacts/describe-contacts';
+import { patchContacts } from '@/lib/state/actions/contact-actions';
 import type { Application } from '@/lib/state/application';
 import { commitChanges } from '@/lib/state/commit';
 import {
