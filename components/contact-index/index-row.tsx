@@ -12,7 +12,7 @@ import { getContactSubtitle } from '@/lib/contacts/contact-details';
 import { getNextBirthday } from '@/lib/contacts/next-birthday';
 import { describeMatch } from '@/lib/search/describe-match';
 import type { AppState } from '@/lib/state/app-state';
-import { useAppState } from '@/lib/state/application-context';
+import { useApplication, useAppState } from '@/lib/state/application-context';
 import { PAPER_PALETTES } from '@/lib/theme/colours';
 import { MIN_TOUCH_SIZE, PILL_RADIUS, SHADOWS } from '@/lib/theme/metrics';
 import { createThemedStyles } from '@/lib/theme/theme';
@@ -30,10 +30,14 @@ function selectRowFields(state: AppState, id: string) {
   return { name, role, company, phone, notes, colour, pinned };
 }
 
-function selectBirthdayText({ contacts, today }: AppState, id: string) {
+function selectBirthdayText(
+  { contacts, today }: AppState,
+  id: string,
+  locale: string,
+) {
   const contact = contacts.get(id);
   const birthday = contact && getNextBirthday(contact, today);
-  return birthday && formatNextBirthday(birthday, today);
+  return birthday && formatNextBirthday(birthday, today, locale);
 }
 
 export interface IndexRowHandlers {
@@ -61,10 +65,11 @@ export function IndexRow({
   onSetChecked,
 }: IndexRowProps) {
   const styles = useStyles();
+  const { locale } = useApplication().services;
   const fontScale = useFontScale();
   const person = useAppState(useShallow((state) => selectRowFields(state, id)));
   const birthdayText = useAppState((state) =>
-    showsBirthday ? selectBirthdayText(state, id) : undefined,
+    showsBirthday ? selectBirthdayText(state, id, locale) : undefined,
   );
   if (!person) return null;
 

@@ -6,7 +6,7 @@ import {
 } from '@/lib/contacts/birthday-list';
 import type { DirectoryEntry } from '@/lib/contacts/contact-directory';
 import { searchEntries } from '@/lib/search/search-entries';
-import { useAppState } from '@/lib/state/application-context';
+import { useApplication, useAppState } from '@/lib/state/application-context';
 import { selectPinnedContacts } from '@/lib/state/selectors';
 
 export interface IndexFilters {
@@ -25,6 +25,7 @@ export function useListedEntries(
   query: string,
   { isUnpinnedOnly, isBirthdaysOnly }: IndexFilters,
 ): readonly ListedEntry[] {
+  const { locale } = useApplication().services;
   const today = useAppState((state) => state.today);
   const excludedIds = useAppState(
     useShallow((state) =>
@@ -46,6 +47,6 @@ export function useListedEntries(
     ? results.filter(({ id }) => !excludedIds.has(id))
     : results;
   return daysUntilById
-    ? createBirthdayEntries(filteredResults, daysUntilById, today)
+    ? createBirthdayEntries(filteredResults, daysUntilById, today, locale)
     : filteredResults;
 }

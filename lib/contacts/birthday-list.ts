@@ -3,31 +3,19 @@ import {
   getNextBirthday,
   type NextBirthday,
 } from '@/lib/contacts/next-birthday';
+import { formatDate } from '@/lib/text/format-date';
 
-const MONTH_NAMES = [
-  'January',
-  'February',
-  'March',
-  'April',
-  'May',
-  'June',
-  'July',
-  'August',
-  'September',
-  'October',
-  'November',
-  'December',
-];
-
-function getDateAfter(today: Date, dayCount: number) {
-  const date = new Date(
+function getUtcDateAfter(today: Date, dayCount: number): Date {
+  return new Date(
     Date.UTC(today.getFullYear(), today.getMonth(), today.getDate() + dayCount),
   );
-  return {
-    year: date.getUTCFullYear(),
-    monthName: MONTH_NAMES[date.getUTCMonth()] ?? '',
-    day: date.getUTCDate(),
-  };
+}
+
+function formatSection(daysUntil: number, today: Date, locale: string): string {
+  const date = getUtcDateAfter(today, daysUntil);
+  // The current month can be both first and last; the year tells the two apart.
+  const isCurrentYear = date.getUTCFullYear() === today.getFullYear();
+  return formatDate(date, isCurrentYear ? 'month' : 'monthAndYear', locale);
 }
 
 /** Maps the id of each contact that has a birthday to the days until the next one. */
@@ -51,7 +39,10 @@ export function createBirthdayEntries(
   entries: readonly { id: string }[],
   daysUntilById: ReadonlyMap<string, number>,
   today: Date,
+  locale: string,
 ): { id: string; section: string }[] {
+  // Formatting is a native call, so it runs once per day and not once per entry.
+  const sectionByDaysUntil = new Map<number, string>();
   return entries
     .flatMap(({ id }) => {
       const daysUntil = daysUntilById.get(id);
@@ -59,13 +50,11 @@ export function createBirthdayEntries(
     })
     .sort((left, right) => left.daysUntil - right.daysUntil)
     .map(({ id, daysUntil }) => {
-      const { year, monthName } = getDateAfter(today, daysUntil);
-      // The current month can be both first and last; the year tells the two apart.
-      const isCurrentYear = year === today.getFullYear();
-      return {
-        id,
-        section: isCurrentYear ? monthName : `${monthName} ${year}`,
-      };
+      const section =
+        sectionByDaysUntil.get(daysUntil) ??
+        formatSection(daysUntil, today, locale);
+      sectionByDaysUntil.set(daysUntil, section);
+      return { id, section };
     });
 }
 
@@ -78,8 +67,13 @@ function formatDaysUntil(daysUntil: number): string {
 export function formatNextBirthday(
   { daysUntil, age }: NextBirthday,
   today: Date,
+  locale: string,
 ): string {
-  const { day, monthName } = getDateAfter(today, daysUntil);
+  const dateText = formatDate(
+    getUtcDateAfter(today, daysUntil),
+    'dayAndShortMonth',
+    locale,
+  );
   const subject = age !== undefined && age > 0 ? `Turns ${age}` : 'Birthday';
-  return `${subject} ${formatDaysUntil(daysUntil)} · ${day} ${monthName.slice(0, 3)}`;
+  return `${subject} ${formatDaysUntil(daysUntil)} · ${dateText}`;
 }

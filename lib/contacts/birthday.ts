@@ -2,6 +2,7 @@ import {
   getDayCountOfMonth,
   type BirthdayFields,
 } from '@/lib/contacts/next-birthday';
+import { formatDate } from '@/lib/text/format-date';
 
 /** A leap year, so that a birthday without a year can be 29 February. */
 const DEFAULT_YEAR = 2000;
@@ -101,11 +102,9 @@ export function getIntendedBirthday(
 
 export function formatBirthday(birthday: Birthday, locale: string): string {
   const { month, day, year } = birthday;
-  return new Intl.DateTimeFormat(locale, {
-    calendar: 'gregory',
-    timeZone: 'UTC',
-    day: 'numeric',
-    month: 'long',
-    ...(year !== undefined && { year: 'numeric' }),
-  }).format(Date.UTC(year ?? DEFAULT_YEAR, month - 1, day, PICKER_HOUR));
+  return formatDate(
+    Date.UTC(year ?? DEFAULT_YEAR, month - 1, day, PICKER_HOUR),
+    year === undefined ? 'dayAndMonth' : 'fullDate',
+    locale,
+  );
 }

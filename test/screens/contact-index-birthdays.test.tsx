@@ -35,7 +35,10 @@ async function renderBirthdays(
   contacts = [asa, dana, noor, tom],
   getCurrentDate = () => TEST_DATE,
 ) {
-  const view = await renderIndex({ contacts }, { getCurrentDate });
+  const view = await renderIndex(
+    { contacts },
+    { getCurrentDate, locale: 'en-GB' },
+  );
   await press('checkbox', 'Birthdays');
   return view;
 }

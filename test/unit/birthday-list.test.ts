@@ -17,6 +17,7 @@ function listBirthdays(
     contacts,
     getDaysUntilBirthdays(contacts, TODAY),
     TODAY,
+    'en-GB',
   );
 }
 
@@ -33,6 +34,16 @@ describe('createBirthdayEntries', () => {
     ]);
   });
 
+  it('names the month in the locale', () => {
+    const entries = createBirthdayEntries(
+      [{ id: 'a' }],
+      new Map([['a', 60]]),
+      TODAY,
+      'de',
+    );
+    expect(entries).toEqual([{ id: 'a', section: 'März' }]);
+  });
+
   it('sorts 29 February with 28 February, in input order, outside leap years', () => {
     const entries = listBirthdays(['a', 3, 1], ['b', 2, 29], ['c', 2, 28]);
     expect(entries.map(({ id }) => id)).toEqual(['b', 'c', 'a']);
@@ -47,6 +58,17 @@ describe('formatNextBirthday', () => {
     [364, 1, 'Turns 1 in 364 days · 10 Jan'],
     [0, 0, 'Birthday today · 11 Jan'],
   ])('formats %i days and age %s as "%s"', (daysUntil, age, expected) => {
-    expect(formatNextBirthday({ daysUntil, age }, TODAY)).toBe(expected);
+    expect(formatNextBirthday({ daysUntil, age }, TODAY, 'en-GB')).toBe(
+      expected,
+    );
+  });
+
+  it.each([
+    ['en-US', 'Jan 16'],
+    ['fr', '16 janv.'],
+  ])('formats the date in %s as "%s"', (locale, expected) => {
+    expect(formatNextBirthday({ daysUntil: 5, age: 37 }, TODAY, locale)).toBe(
+      `Turns 37 in 5 days · ${expected}`,
+    );
   });
 });
