@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { AndroidConfig } from 'expo/config-plugins';
+import { DARK_COLOURS, LIGHT_COLOURS } from '@/lib/theme/colours';
 import { version } from '@/package.json';
 import { setUpNativeProject } from './native-project';
 import { PROJECT_ROOT } from './run-expo';
@@ -140,9 +141,9 @@ test('the app theme uses the accent color resource', async () => {
 });
 
 test.each([
-  ['values', '#F6F0E4', '#4A57A8'],
-  ['values-night', '#1C1916', '#A9B3F2'],
-])('%s has the theme colors', async (directory, background, primary) => {
+  ['values', LIGHT_COLOURS],
+  ['values-night', DARK_COLOURS],
+])('%s has the theme colors', async (directory, { background, primary }) => {
   const colors = await readResources(`${directory}/colors.xml`);
 
   expect(Colors.getColorsAsObject(colors)).toMatchObject({
