@@ -111,3 +111,18 @@ test('the toolbar shows the name once the sheet is scrolled', async ({
     page.getByRole('heading', { name: 'Dana Ruiz' }),
   ).toBeInViewport();
 });
+
+test('Show on board from a sheet above the Index leaves one set of tabs', async ({
+  app,
+  page,
+}) => {
+  await app.launch({ scenario: 'sample', path: '/contacts' });
+  await app.tapButton(/^Dana Ruiz/);
+  await app.tapButton('Show on board');
+  await expect(
+    page.getByRole('tab', { name: 'Board', selected: true }),
+  ).toBeVisible();
+  await expect(page.getByRole('tablist', { includeHidden: true })).toHaveCount(
+    1,
+  );
+});

@@ -125,6 +125,19 @@ test.describe('the label list', () => {
     await expect(getStrips(page).nth(12)).toBeAttached();
     expect(await getStrips(page).count()).toBeLessThan(60);
   });
+
+  test('scrolls to a label that is added below the visible rows', async ({
+    app,
+    page,
+  }) => {
+    await app.launch({ records: { labels: buildLabels(12) }, path: '/labels' });
+    await app.tapButton('New label');
+    await page.getByRole('textbox', { name: 'Label name' }).fill('Zebra');
+    await app.tapButton('Save');
+    await expect(
+      page.getByRole('button', { name: 'Zebra, 0 people' }),
+    ).toBeInViewport();
+  });
 });
 
 test.describe('the label editor', () => {

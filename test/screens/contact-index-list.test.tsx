@@ -9,7 +9,12 @@ import {
   buildContact,
   buildPinnedContact,
 } from '@/test/support/record-factories';
-import { advanceTime, press, typeText } from '@/test/support/render-app';
+import {
+  advanceTime,
+  press,
+  renderApp,
+  typeText,
+} from '@/test/support/render-app';
 
 const dana = buildPinnedContact({
   name: 'Dana Ruiz',
@@ -144,6 +149,25 @@ describe('search and filter', () => {
     await press('checkbox', 'Not on board');
     await press('switch', 'Pin Åsa Berg');
     expect(getListedNames()).toEqual(['Noor Haddad']);
+  });
+
+  it('lists the first contact after an erase despite an earlier filter', async () => {
+    await renderApp({
+      records: { contacts: [buildContact()] },
+      url: '/contacts',
+    });
+    await press('checkbox', 'Birthdays');
+    await press('button', 'More options');
+    await press('button', 'Settings');
+    await press('button', 'Erase everything');
+    await press('button', /^Erase/);
+    await press('button', 'Close');
+    await press('button', 'Add contact');
+    await typeText('Name', 'Omar Pell');
+    await press('button', 'Close');
+    expect(
+      screen.getByRole('button', { name: /^Omar Pell/ }),
+    ).toBeOnTheScreen();
   });
 });
 

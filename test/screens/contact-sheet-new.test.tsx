@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildLabel, buildContact } from '@/test/support/record-factories';
+import { buildContact, buildLabel } from '@/test/support/record-factories';
 import {
   advanceTime,
   press,
@@ -130,4 +130,15 @@ it('names the limit instead of opening a sheet for contact 20,001', async () => 
   expect(
     screen.getByText('Pinfolk holds up to 20,000 contacts.'),
   ).toBeOnTheScreen();
+});
+
+it('confirms a contact that was added from the Index', async () => {
+  await renderApp({
+    records: { contacts: [buildContact()] },
+    url: '/contacts',
+  });
+  await press('button', 'Add');
+  await typeText('Name', 'Omar Pell');
+  await press('button', 'Close');
+  expect(screen.getByText('Omar Pell added')).toBeOnTheScreen();
 });

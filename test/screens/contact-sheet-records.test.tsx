@@ -1,7 +1,23 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildLabel, buildMemo } from '@/test/support/record-factories';
-import { press, renderApp, typeText } from '@/test/support/render-app';
+import { createFakeAddressBook } from '@/dev/fake-address-book';
+import {
+  ANIMATION_SETTLE_MS,
+  getCardScreenPoint,
+  VIEWPORT_CENTRE,
+} from '@/test/support/board-driver';
+import {
+  buildContact,
+  buildLabel,
+  buildMemo,
+  buildPinnedContact,
+} from '@/test/support/record-factories';
+import {
+  advanceTime,
+  press,
+  renderApp,
+  typeText,
+} from '@/test/support/render-app';
 import {
   CONTACT_ID,
   renderContactSheet,
@@ -126,4 +142,54 @@ it('a link to a missing contact says that the card is gone', async () => {
   expect(
     screen.getByRole('heading', { name: 'This card is gone' }),
   ).toBeVisible();
+});
+
+describe('Show on board', () => {
+  it('leads from a sheet above the Index to the centred card', async () => {
+    await renderApp({
+      records: { contacts: [buildPinnedContact({ x: 400, y: 600 })] },
+      url: '/contacts',
+    });
+    await press('button', /^Dana Ruiz/);
+    await press('button', 'Show on board');
+    await advanceTime(ANIMATION_SETTLE_MS);
+    expect(getCardScreenPoint('Dana Ruiz')).toEqual(VIEWPORT_CENTRE);
+  });
+
+  it('asks before it closes a sheet with unsaved input', async () => {
+    const { getPathname } = await renderApp({
+      records: { contacts: [buildContact()] },
+      url: '/contacts',
+    });
+    await press('switch', 'Pin Dana Ruiz');
+    await press('button', 'Add');
+    await typeText('Phone', '202 555 0143');
+    await press('button', 'Show on board');
+    expect(getPathname()).toBe('/contact/new');
+    expect(
+      screen.getByRole('heading', { name: 'Discard this card?' }),
+    ).toBeOnTheScreen();
+  });
+});
+
+it('closes a sheet whose contact was removed while another sheet covered it', async () => {
+  const addressBook = createFakeAddressBook({
+    permission: 'granted',
+    entries: [{ id: 'a1', name: 'Dana Ruiz' }],
+  });
+  const { getPathname } = await renderApp({
+    services: { addressBook },
+    url: '/contacts',
+  });
+  await press('button', 'Import from phone');
+  await advanceTime(100);
+  await press('checkbox', /^Dana Ruiz/);
+  await press('button', 'Import 1 person');
+  await advanceTime(100);
+  await press('button', /^Dana Ruiz/);
+  await press('button', 'Add a memo');
+  await press('button', 'Undo');
+  await press('button', 'Close');
+  await advanceTime(100);
+  expect(getPathname()).toBe('/contacts');
 });

@@ -186,4 +186,15 @@ describe('the Done drawer', () => {
       expect(screen.getByRole('button', { name: 'Done (2)' })).toBeCollapsed();
     });
   }
+
+  it('deletes one done memo on a double tap', async () => {
+    const memos = ['First', 'Second'].map((text) =>
+      buildMemo({ text, done: true }),
+    );
+    const { store } = await renderApp({ records: { memos }, url: '/memos' });
+    await press('button', 'Done (2)');
+    await press('button', 'Delete First');
+    await press('button', 'Delete Second');
+    expect(store.getRecords('memos')).toMatchObject([{ text: 'Second' }]);
+  });
 });

@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { UnsupportedFormatError } from '@/lib/storage/storage-errors';
 import { createMemoryStore } from '@/test/support/memory-store';
 import { buildPinnedContact } from '@/test/support/record-factories';
-import { openTab, press, queryTab, renderApp } from '@/test/support/render-app';
+import {
+  advanceTime,
+  openTab,
+  press,
+  queryTab,
+  renderApp,
+} from '@/test/support/render-app';
 
 async function renderWithFailedRead(error?: Error) {
   const store = createMemoryStore({ contacts: [buildPinnedContact()] });
@@ -52,4 +58,13 @@ describe('navigation', () => {
     await press('button', 'Go to the board');
     expect(getPathname()).toBe('/');
   });
+});
+
+it('times a notice out across a change of tab', async () => {
+  await renderApp({ records: { contacts: [buildPinnedContact()] } });
+  await press('button', 'Tidy');
+  await advanceTime(5000);
+  await openTab('Memos');
+  await advanceTime(2500);
+  expect(screen.queryByText('Board tidied')).toBeNull();
 });

@@ -14,6 +14,12 @@ const { viewportSize } = createInitialState(new Date());
 
 export const ANIMATION_SETTLE_MS = 1000;
 
+/** Matches the screen point at the centre of the viewport. */
+export const VIEWPORT_CENTRE = {
+  x: expect.closeTo(183),
+  y: expect.closeTo(320),
+};
+
 export function queryCard(name: string) {
   return screen.queryByRole('button', { name: new RegExp(`^${name}(,|$)`) });
 }

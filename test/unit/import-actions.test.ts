@@ -131,7 +131,9 @@ describe('a re-import', () => {
     });
     expect(getToastMessages(app)).toEqual(['2 people imported, 1 updated']);
   });
+});
 
+describe('Undo of an import', () => {
   it('keeps a person through Undo who was edited since', async () => {
     const { app } = await loadTestApplication();
     await importEntries(app, createEntries(2));

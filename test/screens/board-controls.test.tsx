@@ -11,32 +11,20 @@ import {
   longPressCard,
   queryCard,
   startTouch,
+  VIEWPORT_CENTRE,
 } from '@/test/support/board-driver';
 import {
   buildLabel,
   buildMemo,
   buildPinnedContact,
 } from '@/test/support/record-factories';
+import { advanceTime, press, renderApp } from '@/test/support/render-app';
 import {
-  advanceTime,
-  press,
-  renderApp,
-  typeText,
-} from '@/test/support/render-app';
-
-const DANA = buildPinnedContact({ id: 'dana', role: 'Architect', tilt: 4 });
-const KENJI = buildPinnedContact({ name: 'Kenji Mori', y: 1600, z: 2 });
-const DISTANT_DANIEL = buildPinnedContact({
-  name: 'Daniel Okoro',
-  x: 300,
-  y: 500,
-  z: 3,
-});
-const VIEWPORT_CENTRE = { x: expect.closeTo(183), y: expect.closeTo(320) };
-
-function renderBoard(contacts = [DANA, KENJI, DISTANT_DANIEL]) {
-  return renderApp({ records: { contacts } });
-}
+  DANA,
+  DISTANT_DANIEL,
+  KENJI,
+  renderBoard,
+} from '@/test/support/render-board';
 
 describe('a card', () => {
   it('names its labels and counts its open memos', async () => {
@@ -67,6 +55,21 @@ describe('a card', () => {
       expect(queryCard('Dana Ruiz')).toHaveAccessibleName(expectedName);
     },
   );
+
+  it('shows the cake from midnight while the app stays open', async () => {
+    let currentDate = new Date(2027, 0, 11, 23, 59, 50);
+    await renderApp({
+      records: {
+        contacts: [buildPinnedContact({ birthdayMonth: 1, birthdayDay: 19 })],
+      },
+      services: { getCurrentDate: () => currentDate },
+    });
+    currentDate = new Date(2027, 0, 12, 0, 0, 10);
+    await advanceTime(20_000);
+    expect(queryCard('Dana Ruiz')).toHaveAccessibleName(
+      'Dana Ruiz, birthday soon',
+    );
+  });
 });
 
 describe('the card menu', () => {
@@ -126,49 +129,6 @@ describe('Undo', () => {
     await advanceTime(10_000);
     await press('button', 'Undo');
     expect(queryCard('Dana Ruiz')).toBeOnTheScreen();
-  });
-});
-
-describe('Find on board', () => {
-  async function findOnBoard(query: string) {
-    await renderBoard();
-    await press('button', 'Find on board');
-    await typeText('Find on board', query);
-    await advanceTime(150);
-    await advanceTime(ANIMATION_SETTLE_MS);
-  }
-
-  it('dims only the cards that do not match', async () => {
-    await findOnBoard('archit');
-    expect([
-      getDrawnCard('Dana Ruiz').opacity,
-      getDrawnCard('Kenji Mori').opacity,
-    ]).toEqual([1, 0.3]);
-  });
-
-  it('centres the next match', async () => {
-    await findOnBoard('dan');
-    await press('button', 'Next match');
-    await advanceTime(ANIMATION_SETTLE_MS);
-    expect(getCardScreenPoint('Daniel Okoro')).toEqual(VIEWPORT_CENTRE);
-  });
-
-  it('steps back from the first match to the last', async () => {
-    await findOnBoard('dan');
-    await press('button', 'Previous match');
-    expect(screen.getByText('2 of 2')).toBeOnTheScreen();
-  });
-
-  it('says when no card matches', async () => {
-    await findOnBoard('zzz');
-    expect(screen.getByText('No pinned card matches')).toBeOnTheScreen();
-  });
-
-  it('undims the cards when it closes', async () => {
-    await findOnBoard('archit');
-    await press('button', 'Close search');
-    await advanceTime(ANIMATION_SETTLE_MS);
-    expect(getDrawnCard('Kenji Mori').opacity).toBe(1);
   });
 });
 
