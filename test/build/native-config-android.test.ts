@@ -7,11 +7,7 @@ import { setUpNativeProject } from './native-project';
 import { PROJECT_ROOT } from './run-expo';
 
 const { Colors, Manifest, Resources, Scheme, Styles } = AndroidConfig;
-const resolvePath = setUpNativeProject('android');
-
-function readText(relativePath) {
-  return fs.readFileSync(resolvePath(relativePath), 'utf8');
-}
+const { resolvePath, readText } = setUpNativeProject('android');
 
 function readMainManifest() {
   return Manifest.readAndroidManifestAsync(

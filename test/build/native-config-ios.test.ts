@@ -7,11 +7,7 @@ const ICON_SET = 'Pinfolk/Images.xcassets/AppIcon.appiconset';
 const PNG_COLOR_TYPE_OFFSET = 25;
 const PNG_COLOR_TYPE_RGB = 2;
 
-const resolvePath = setUpNativeProject('ios');
-
-function readText(relativePath) {
-  return fs.readFileSync(resolvePath(relativePath), 'utf8');
-}
+const { resolvePath, readText } = setUpNativeProject('ios');
 
 function readPlist(fileName) {
   return plist.parse(readText(`Pinfolk/${fileName}`));

@@ -7,7 +7,7 @@ const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'plugins'];
 
 /**
  * Generates the native project before the calling file's tests, in a temporary
- * directory so that the checkout stays clean. Returns a function that resolves
+ * directory so that the checkout stays clean. The returned functions take
  * a path inside the generated android/ or ios/ directory.
  */
 export function setUpNativeProject(platform: 'android' | 'ios') {
@@ -30,6 +30,9 @@ export function setUpNativeProject(platform: 'android' | 'ios') {
 
   afterAll(() => fs.rmSync(projectCopy, { recursive: true }));
 
-  return (relativePath: string) =>
+  const resolvePath = (relativePath: string) =>
     path.join(projectCopy, platform, relativePath);
+  const readText = (relativePath: string) =>
+    fs.readFileSync(resolvePath(relativePath), 'utf8');
+  return { resolvePath, readText };
 }

@@ -2,7 +2,11 @@ import {
   DEFAULT_SETTINGS,
   type Settings,
 } from '@/lib/settings/settings-schema';
-import { getCanvasGeometry, getCard } from '@/test/e2e/support/board-driver';
+import {
+  createPointMatcher,
+  getCanvasGeometry,
+  getCard,
+} from '@/test/e2e/support/board-driver';
 import { expect, test } from '@/test/e2e/support/fixtures';
 import { getCentre } from '@/test/e2e/support/touch-driver';
 import { buildPinnedContact } from '@/test/support/record-factories';
@@ -19,10 +23,6 @@ function createRecords(settings: Partial<Settings> = {}, contact = DANA) {
   };
 }
 
-function closeToPoint({ x, y }) {
-  return { x: expect.closeTo(x, 0), y: expect.closeTo(y, 0) };
-}
-
 for (const boardScale of [0.5, 1, 2]) {
   test(`a dragged card stays under the finger at scale ${boardScale}`, async ({
     app,
@@ -36,7 +36,7 @@ for (const boardScale of [0.5, 1, 2]) {
     await touch.move([end]);
     await expect
       .poll(() => getCentre(getCard(page, 'Dana Ruiz')))
-      .toEqual(closeToPoint(end));
+      .toEqual(createPointMatcher(end));
   });
 }
 
@@ -77,7 +77,7 @@ test('a card dropped outside the canvas returns inside it', async ({
   await touch.drag(start, { x: 2, y: start.y - 60 });
   await expect
     .poll(() => getCentre(getCard(page, 'Dana Ruiz')))
-    .toEqual(closeToPoint(start));
+    .toEqual(createPointMatcher(start));
 });
 
 test('a tap with 3 points of movement opens the sheet', async ({
@@ -171,7 +171,7 @@ test('a second finger returns a dragged card to its position', async ({
   await touch.start(CORK_POINT);
   await expect
     .poll(() => getCentre(getCard(page, 'Dana Ruiz')))
-    .toEqual(closeToPoint(start));
+    .toEqual(createPointMatcher(start));
 });
 
 test('the viewport is restored after a restart', async ({
@@ -195,7 +195,7 @@ test('the viewport is restored after a restart', async ({
   await app.restart();
   await expect
     .poll(() => getCanvasGeometry(page))
-    .toMatchObject(closeToPoint(before));
+    .toMatchObject(createPointMatcher(before));
 });
 
 test('a card far from the viewport mounts when a pan reaches it', async ({

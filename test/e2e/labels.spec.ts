@@ -2,15 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from '@/test/e2e/support/fixtures';
 import { getCentre } from '@/test/e2e/support/touch-driver';
-import { buildLabel } from '@/test/support/record-factories';
+import { buildLabels } from '@/test/support/record-factories';
 
 const ROW_HEIGHT = 84;
-
-function buildLabels(count: number) {
-  return Array.from({ length: count }, (_, order) =>
-    buildLabel({ name: `Label ${order + 1}`, order }),
-  );
-}
 
 function getStrips(page: Page) {
   return page.getByRole('button', { name: /^Label \d+, / });

@@ -2,7 +2,7 @@ import { expect, test } from '@/test/e2e/support/fixtures';
 import { buildMemo } from '@/test/support/record-factories';
 
 /** Builds memos that the grid shows in the order "Memo 0", "Memo 1", and so on. */
-function buildMemos(count: number) {
+function buildNumberedMemos(count: number) {
   return Array.from({ length: count }, (_, index) =>
     buildMemo({ text: `Memo ${index}` }),
   ).reverse();
@@ -21,7 +21,10 @@ test('a written memo is on the grid after a restart', async ({ app, page }) => {
 });
 
 test('the next memo takes the cell of a ticked memo', async ({ app, page }) => {
-  await app.launch({ path: '/memos', records: { memos: buildMemos(30) } });
+  await app.launch({
+    path: '/memos',
+    records: { memos: buildNumberedMemos(30) },
+  });
   const firstBox = await page
     .getByRole('button', { name: 'Memo 0' })
     .boundingBox();
@@ -41,7 +44,10 @@ test('a fold in a scrolled grid starts on its square', async ({
   page,
 }) => {
   await page.clock.install();
-  await app.launch({ path: '/memos', records: { memos: buildMemos(30) } });
+  await app.launch({
+    path: '/memos',
+    records: { memos: buildNumberedMemos(30) },
+  });
   const text = page.getByText('Memo 7', { exact: true });
   await text.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await expect(page.getByText('Memo 12')).toBeAttached();
@@ -56,7 +62,10 @@ test('a fold in a scrolled grid starts on its square', async ({
 
 test('a second tap in mid-fold un-ticks the memo', async ({ app, page }) => {
   await page.clock.install();
-  await app.launch({ path: '/memos', records: { memos: buildMemos(2) } });
+  await app.launch({
+    path: '/memos',
+    records: { memos: buildNumberedMemos(2) },
+  });
   await page.clock.pauseAt(Date.now() + 60_000);
   const checkbox = page.getByRole('checkbox', { name: 'Memo 0' });
   await checkbox.tap();
@@ -69,14 +78,20 @@ test('a second tap in mid-fold un-ticks the memo', async ({ app, page }) => {
 
 test('a tick completes with reduced motion', async ({ app, page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
-  await app.launch({ path: '/memos', records: { memos: buildMemos(1) } });
+  await app.launch({
+    path: '/memos',
+    records: { memos: buildNumberedMemos(1) },
+  });
   await page.getByRole('checkbox', { name: 'Memo 0' }).tap();
   await expect(page.getByText('Memo 0')).toHaveCount(0);
   await expect(page.getByRole('heading', { name: 'All done' })).toBeVisible();
 });
 
 test('a new memo scrolls the grid to the top', async ({ app, page }) => {
-  await app.launch({ path: '/memos', records: { memos: buildMemos(30) } });
+  await app.launch({
+    path: '/memos',
+    records: { memos: buildNumberedMemos(30) },
+  });
   await page
     .getByText('Memo 7')
     .evaluate((element) => element.scrollIntoView());
@@ -89,7 +104,10 @@ test('a new memo scrolls the grid to the top', async ({ app, page }) => {
 });
 
 test('the grid renders a small part of 10,000 memos', async ({ app, page }) => {
-  await app.launch({ path: '/memos', records: { memos: buildMemos(10_000) } });
+  await app.launch({
+    path: '/memos',
+    records: { memos: buildNumberedMemos(10_000) },
+  });
   await expect(page.getByRole('checkbox', { name: 'Memo 0' })).toBeVisible();
   expect(await page.getByRole('checkbox').count()).toBeLessThan(30);
 });

@@ -1,3 +1,6 @@
+import Color from 'color';
+
+import { DARK_COLOURS } from '@/lib/theme/colours';
 import { expect, test } from '@/test/e2e/support/fixtures';
 import { buildContact, buildMemo } from '@/test/support/record-factories';
 
@@ -12,7 +15,7 @@ test('Dark applies to the app and survives a restart', async ({
   await app.restart();
   await expect(page.getByRole('heading', { name: 'Settings' })).toHaveCSS(
     'color',
-    'rgb(245, 239, 228)',
+    Color(DARK_COLOURS.text).rgb().string(),
   );
 });
 

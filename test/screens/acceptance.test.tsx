@@ -26,15 +26,12 @@ import {
 } from '@/test/support/record-factories';
 import {
   advanceTime,
+  getHeading,
   openTab,
   press,
   renderApp,
   typeText,
 } from '@/test/support/render-app';
-
-function getHeading(name: string) {
-  return screen.getByRole('heading', { name });
-}
 
 it('a fresh install shows four empty states and stores nothing', async () => {
   const { store } = await renderApp();

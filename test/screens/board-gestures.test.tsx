@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   DEFAULT_SETTINGS,
@@ -17,7 +17,11 @@ import {
   tapCard,
 } from '@/test/support/board-driver';
 import { buildPinnedContact } from '@/test/support/record-factories';
-import { advanceTime, renderApp } from '@/test/support/render-app';
+import {
+  advanceTime,
+  performAccessibilityAction,
+  renderApp,
+} from '@/test/support/render-app';
 
 const DANA = buildPinnedContact({ id: 'dana', x: 900, y: 1400 });
 const CORK_POINT = { x: 60, y: 60 };
@@ -171,11 +175,6 @@ describe('a locked board', () => {
 });
 
 describe('with a screen reader', () => {
-  async function performAction(element, actionName: string) {
-    fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
-    await advanceTime(ANIMATION_SETTLE_MS);
-  }
-
   it('lists the cards in row order', async () => {
     await renderBoard({}, [
       buildPinnedContact({ name: 'Card 3', x: 850, y: 1500 }),
@@ -190,13 +189,13 @@ describe('with a screen reader', () => {
 
   it('opens a card by its default action', async () => {
     const { getPathname } = await renderBoard();
-    await performAction(queryCard('Dana Ruiz'), 'activate');
+    await performAccessibilityAction(queryCard('Dana Ruiz'), 'activate');
     expect(getPathname()).toBe('/contact/dana');
   });
 
   it('opens the menu by an action', async () => {
     await renderBoard();
-    await performAction(queryCard('Dana Ruiz'), 'longpress');
+    await performAccessibilityAction(queryCard('Dana Ruiz'), 'longpress');
     expect(
       screen.getByRole('button', { name: 'Straighten' }),
     ).toBeOnTheScreen();
@@ -204,7 +203,7 @@ describe('with a screen reader', () => {
 
   it('moves a card by an action', async () => {
     const { store } = await renderBoard();
-    await performAction(queryCard('Dana Ruiz'), 'moveRight');
+    await performAccessibilityAction(queryCard('Dana Ruiz'), 'moveRight');
     expect(store.getRecords('contacts')).toMatchObject([{ x: 950, y: 1400 }]);
   });
 
@@ -213,10 +212,11 @@ describe('with a screen reader', () => {
       DANA,
       buildPinnedContact({ name: 'Omar Pell', x: 0, y: 0 }),
     ]);
-    await performAction(
+    await performAccessibilityAction(
       screen.getByRole('adjustable', { name: 'Board position' }),
       'increment',
     );
+    await advanceTime(ANIMATION_SETTLE_MS);
     expect(queryCard('Omar Pell')).toBeOnTheScreen();
   });
 });

@@ -7,7 +7,10 @@ import {
 
 import { renderIndex, searchIndex } from '@/test/support/contact-index-driver';
 import { buildContact } from '@/test/support/record-factories';
-import { advanceTime } from '@/test/support/render-app';
+import {
+  advanceTime,
+  performAccessibilityAction,
+} from '@/test/support/render-app';
 
 const SLOT_HEIGHT = 26;
 const contacts = ['Cyril', 'Hana', 'Chmel', 'Lada'].map((name) =>
@@ -24,11 +27,6 @@ async function renderRail() {
   });
   await advanceTime();
   return view;
-}
-
-async function adjustRail(actionName: string) {
-  fireEvent(getRail(), 'accessibilityAction', { nativeEvent: { actionName } });
-  await advanceTime();
 }
 
 async function tapSlot(slotIndex: number) {
@@ -55,13 +53,13 @@ it('plays the selection haptic on a tap', async () => {
 
 it('steps to the next letter for a screen reader', async () => {
   await renderRail();
-  await adjustRail('increment');
+  await performAccessibilityAction(getRail(), 'increment');
   expect(getRail()).toHaveAccessibilityValue({ text: 'H' });
 });
 
 it('does not step before the first letter', async () => {
   await renderRail();
-  await adjustRail('decrement');
+  await performAccessibilityAction(getRail(), 'decrement');
   expect(getRail()).toHaveAccessibilityValue({ text: 'C' });
 });
 

@@ -8,7 +8,11 @@ import {
   buildLabel,
   buildPinnedContact,
 } from '@/test/support/record-factories';
-import { press } from '@/test/support/render-app';
+import {
+  getHeading,
+  performAccessibilityAction,
+  press,
+} from '@/test/support/render-app';
 
 const asa = buildContact({ name: 'Åsa Berg' });
 const dana = buildPinnedContact({ name: 'Dana Ruiz' });
@@ -39,8 +43,6 @@ function getStoredSummary(store: MemoryStore) {
   };
 }
 
-const getHeading = (name: string) => screen.getByRole('heading', { name });
-
 describe('the mode', () => {
   it('starts with the row that is long-pressed', async () => {
     await renderIndex({ contacts });
@@ -50,10 +52,9 @@ describe('the mode', () => {
 
   it('starts from the accessibility action of a row', async () => {
     await renderIndex({ contacts });
-    fireEvent(
+    await performAccessibilityAction(
       screen.getByRole('button', { name: /^Dana Ruiz/ }),
-      'accessibilityAction',
-      { nativeEvent: { actionName: 'longpress' } },
+      'longpress',
     );
     expect(getHeading('1 selected')).toBeVisible();
   });

@@ -2,10 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { Contact } from '@/lib/contacts/contact-schema';
 import type { DatePickerProps } from '@/lib/device/date-picker';
-import { advanceTime, press } from '@/test/support/render-app';
+import { advanceTime, getButton, press } from '@/test/support/render-app';
 import {
   AUTOSAVE_DELAY_MS,
-  getButton,
   renderContactSheet,
   SHEET_URL,
 } from '@/test/support/render-contact-sheet';

@@ -1,10 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, ScrollView, View } from 'react-native';
 
-import { advanceTime, press, typeText } from '@/test/support/render-app';
+import {
+  advanceTime,
+  getButton,
+  press,
+  typeText,
+} from '@/test/support/render-app';
 import {
   AUTOSAVE_DELAY_MS,
-  getButton,
   renderContactSheet,
 } from '@/test/support/render-contact-sheet';
 

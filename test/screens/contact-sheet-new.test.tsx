@@ -1,16 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildContact, buildLabel } from '@/test/support/record-factories';
+import {
+  buildContact,
+  buildContacts,
+  buildLabel,
+} from '@/test/support/record-factories';
 import {
   advanceTime,
+  getButton,
   press,
   renderApp,
   typeText,
 } from '@/test/support/render-app';
-import {
-  AUTOSAVE_DELAY_MS,
-  getButton,
-} from '@/test/support/render-contact-sheet';
+import { AUTOSAVE_DELAY_MS } from '@/test/support/render-contact-sheet';
 
 function renderNewSheet(query = '') {
   return renderApp({
@@ -125,7 +127,7 @@ describe('closing a new contact without a name', () => {
 });
 
 it('names the limit instead of opening a sheet for contact 20,001', async () => {
-  const contacts = Array.from({ length: 20_000 }, () => buildContact());
+  const contacts = buildContacts(20_000);
   await renderApp({ records: { contacts }, url: '/contact/new' });
   expect(
     screen.getByText('Pinfolk holds up to 20,000 contacts.'),

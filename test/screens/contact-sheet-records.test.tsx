@@ -10,6 +10,7 @@ import {
   buildContact,
   buildLabel,
   buildMemo,
+  buildMemos,
   buildPinnedContact,
 } from '@/test/support/record-factories';
 import {
@@ -85,9 +86,7 @@ describe('labels and memos', () => {
   });
 
   it('a long list of memos is shown in pages', async () => {
-    const memos = Array.from({ length: 21 }, () =>
-      buildMemo({ contactId: CONTACT_ID }),
-    );
+    const memos = buildMemos(21, { contactId: CONTACT_ID });
     await renderContactSheet({}, { records: { memos } });
     expect(screen.getAllByRole('checkbox')).toHaveLength(20);
     await press('button', 'Show older memos');

@@ -2,16 +2,17 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeAddressBook } from '@/dev/fake-address-book';
 import type { AddressBook } from '@/lib/device/address-book';
-import { advanceTime, press, renderApp } from '@/test/support/render-app';
+import {
+  advanceTime,
+  getHeading,
+  press,
+  renderApp,
+} from '@/test/support/render-app';
 
 async function renderImport(addressBook: AddressBook) {
   const view = await renderApp({ url: '/import', services: { addressBook } });
   await advanceTime(50);
   return view;
-}
-
-function getHeading(name: string) {
-  return screen.getByRole('heading', { name });
 }
 
 it('asks for no permission at launch', async () => {

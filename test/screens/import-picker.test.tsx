@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeAddressBook } from '@/dev/fake-address-book';
 import type { Contact } from '@/lib/contacts/contact-schema';
-import { buildContact } from '@/test/support/record-factories';
+import { buildContact, buildContacts } from '@/test/support/record-factories';
 import {
   advanceTime,
   press,
@@ -140,9 +140,7 @@ describe('importing', () => {
   });
 
   it('keeps the selection when a limit refuses the import', async () => {
-    const contacts = Array.from({ length: 999 }, () =>
-      buildContact({ pinned: true, z: 1 }),
-    );
+    const contacts = buildContacts(999, { pinned: true, z: 1 });
     await renderPicker(contacts);
     await press('button', 'Select all');
     await press('switch', 'Pin all imported');

@@ -1,6 +1,10 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { buildContact, buildLabel } from '@/test/support/record-factories';
+import {
+  buildContact,
+  buildLabel,
+  buildLabels,
+} from '@/test/support/record-factories';
 import {
   advanceTime,
   press,
@@ -71,11 +75,7 @@ describe('a new label', () => {
   });
 
   it('keeps the typed name when the label limit refuses it', async () => {
-    await openNewLabel(
-      Array.from({ length: 200 }, (_, order) =>
-        buildLabel({ name: `Label ${order}`, order }),
-      ),
-    );
+    await openNewLabel(buildLabels(200));
     await saveName('Book club');
     expect(
       screen.getByText('Pinfolk holds up to 200 labels'),

@@ -1,7 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildContact, buildLabel } from '@/test/support/record-factories';
-import { advanceTime, press, renderApp } from '@/test/support/render-app';
+import {
+  performAccessibilityAction,
+  press,
+  renderApp,
+} from '@/test/support/render-app';
 
 const dana = buildContact();
 const RECORDS = {
@@ -99,12 +103,10 @@ describe('the order of labels', () => {
 
   it('changes with the Move up accessibility action', async () => {
     await renderLabels();
-    fireEvent(
+    await performAccessibilityAction(
       screen.getByRole('button', { name: /^Friends,/ }),
-      'accessibilityAction',
-      { nativeEvent: { actionName: 'Move up' } },
+      'Move up',
     );
-    await advanceTime();
     expect(getLabelOrder()).toEqual(['Work', 'Friends', 'Family']);
   });
 

@@ -1,7 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { buildContact, buildMemo } from '@/test/support/record-factories';
+import {
+  buildContact,
+  buildMemo,
+  buildMemos,
+} from '@/test/support/record-factories';
 import {
   advanceTime,
   press,
@@ -72,7 +76,7 @@ describe('a new memo', () => {
   });
 
   it('keeps its text when the memo limit refuses it', async () => {
-    const memos = Array.from({ length: 10_000 }, () => buildMemo());
+    const memos = buildMemos(10_000);
     await renderApp({ url: '/memo/new', records: { memos } });
     await typeText('Memo text', 'One more');
     await press('button', 'Save');

@@ -55,3 +55,24 @@ export function buildMemo(overrides: Partial<Memo> = {}): Memo {
     ...overrides,
   };
 }
+
+export function buildContacts(
+  length: number,
+  overrides: Partial<Contact> = {},
+): Contact[] {
+  return Array.from({ length }, () => buildContact(overrides));
+}
+
+/** Builds labels named "Label 1", "Label 2", and so on, in that order. */
+export function buildLabels(length: number): Label[] {
+  return Array.from({ length }, (_, order) =>
+    buildLabel({ name: `Label ${order + 1}`, order }),
+  );
+}
+
+export function buildMemos(
+  length: number,
+  overrides: Partial<Memo> = {},
+): Memo[] {
+  return Array.from({ length }, () => buildMemo(overrides));
+}

@@ -3,8 +3,11 @@ import { DEFAULT_SETTINGS } from '@/lib/settings/settings-schema';
 import type { AppState } from '@/lib/state/app-state';
 import { COLLECTION_NAMES } from '@/lib/storage/collections';
 import { buildCards } from '@/test/support/application-fixtures';
-import { buildLabel, buildMemo } from '@/test/support/record-factories';
-import { buildContacts } from '@/test/support/storage-fixtures';
+import {
+  buildContacts,
+  buildLabels,
+  buildMemo,
+} from '@/test/support/record-factories';
 
 /** The field that a load may repair after an interrupted change to its record. */
 const REPAIRABLE_FIELDS = { labels: 'name', memos: 'contactId' };
@@ -17,9 +20,7 @@ export function buildMultiKeyRecords() {
   const contacts = [...buildCards(110), ...buildContacts(95)].map(
     (contact) => ({ ...contact, tilt: 3 }),
   );
-  const labels = Array.from({ length: 105 }, (_, order) =>
-    buildLabel({ name: `Label ${order}`, order }),
-  );
+  const labels = buildLabels(105);
   const contactLabels = labels.flatMap((label, index) => [
     { contactId: contacts[0]!.id, labelId: label.id },
     { contactId: contacts[index + 1]!.id, labelId: labels[0]!.id },

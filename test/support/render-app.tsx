@@ -113,3 +113,16 @@ export async function typeText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();
 }
+
+export function getButton(name: string | RegExp) {
+  return screen.getByRole('button', { name });
+}
+
+export function getHeading(name: string) {
+  return screen.getByRole('heading', { name });
+}
+
+export async function performAccessibilityAction(element, actionName: string) {
+  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
+  await advanceTime();
+}

@@ -1,5 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
 import type { Contact } from '@/lib/contacts/contact-schema';
 import { buildContact } from '@/test/support/record-factories';
 import { renderApp } from '@/test/support/render-app';
@@ -23,8 +21,4 @@ export async function renderContactSheet(
     ...app,
     getStoredContact: () => app.store.getRecords('contacts')[0],
   };
-}
-
-export function getButton(name: string | RegExp) {
-  return screen.getByRole('button', { name });
 }

@@ -8,14 +8,6 @@ import {
   type AsyncStorageDouble,
 } from '@/test/support/async-storage-double';
 import type { InitialRecords } from '@/test/support/memory-store';
-import { buildContact } from '@/test/support/record-factories';
-
-export function buildContacts(
-  count: number,
-  overrides: Parameters<typeof buildContact>[0] = {},
-) {
-  return Array.from({ length: count }, () => buildContact(overrides));
-}
 
 /** Creates a production store that has written `records`, with an empty write log. */
 export async function createPopulatedStore(records: InitialRecords = {}) {

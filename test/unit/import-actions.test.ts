@@ -4,7 +4,11 @@ import { updateContactDetails } from '@/lib/state/actions/contact-actions';
 import { importContacts } from '@/lib/state/actions/import-actions';
 import type { Application } from '@/lib/state/application';
 import {
-  buildContact,
+  getToastMessages,
+  pressToastAction,
+} from '@/test/support/application-fixtures';
+import {
+  buildContacts,
   buildPinnedContact,
 } from '@/test/support/record-factories';
 import { loadTestApplication } from '@/test/support/test-services';
@@ -35,10 +39,6 @@ function importEntries(
     entries.map((entry) => createImportCandidate(entry)!),
     { reimportPolicy: 'skip', shouldPin: false, ...options },
   );
-}
-
-function getToastMessages(app: Application) {
-  return app.state.getState().toasts.map(({ message }) => message);
 }
 
 describe('a first import', () => {
@@ -139,7 +139,7 @@ describe('Undo of an import', () => {
     await importEntries(app, createEntries(2));
     const [editedId] = app.state.getState().contacts.keys();
     updateContactDetails(app, editedId!, { notes: 'Sails' });
-    app.state.getState().toasts[0]!.action!.onPress();
+    pressToastAction(app, 'Undo');
     expect([...app.state.getState().contacts.keys()]).toEqual([editedId]);
   });
 
@@ -150,7 +150,7 @@ describe('Undo of an import', () => {
     await importEntries(app, [DANA_ENTRY, ...createEntries(1200)], {
       reimportPolicy: 'update',
     });
-    app.state.getState().toasts[0]!.action!.onPress();
+    pressToastAction(app, 'Undo');
     await app.writeQueue.flush();
     expect(store.getRecords('contacts')).toEqual([STORED_DANA]);
   });
@@ -158,7 +158,7 @@ describe('Undo of an import', () => {
 
 describe('an import that cannot complete', () => {
   it('writes nothing above the contact limit', async () => {
-    const contacts = Array.from({ length: 19_400 }, () => buildContact());
+    const contacts = buildContacts(19_400);
     const { app, store } = await loadTestApplication({ contacts });
     await importEntries(app, createEntries(601));
     expect(store.writeLog).toEqual([]);

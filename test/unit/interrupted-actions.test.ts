@@ -111,6 +111,6 @@ it('keeps label names unique when one of two renames is written', async () => {
   const { labels } = (await launchApplication(storage)).state.getState();
 
   expect([firstLabel, lastLabel].map(({ id }) => labels.get(id)?.name)).toEqual(
-    ['Label 104', 'Label 104 2'],
+    [lastLabel.name, `${lastLabel.name} 2`],
   );
 });

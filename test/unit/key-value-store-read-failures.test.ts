@@ -5,9 +5,12 @@ import {
   UnsupportedFormatError,
 } from '@/lib/storage/storage-errors';
 import { createAsyncStorageDouble } from '@/test/support/async-storage-double';
-import { buildContact, buildLabel } from '@/test/support/record-factories';
 import {
+  buildContact,
   buildContacts,
+  buildLabel,
+} from '@/test/support/record-factories';
+import {
   createPopulatedStore,
   loadAfterRestart,
 } from '@/test/support/storage-fixtures';

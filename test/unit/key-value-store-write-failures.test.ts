@@ -1,8 +1,7 @@
 import { generateRecords } from '@/dev/generate-records';
 import { StorageWriteError } from '@/lib/storage/storage-errors';
-import { buildContact } from '@/test/support/record-factories';
+import { buildContact, buildContacts } from '@/test/support/record-factories';
 import {
-  buildContacts,
   createPopulatedStore,
   loadAfterRestart,
 } from '@/test/support/storage-fixtures';

@@ -2,9 +2,12 @@ import { generateRecords } from '@/dev/generate-records';
 import { CONTACT_FIELD_MAX_LENGTHS } from '@/lib/contacts/contact-schema';
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings-schema';
 import { createKeyValueStore } from '@/lib/storage/key-value-store';
-import { buildContact, buildLabel } from '@/test/support/record-factories';
 import {
+  buildContact,
   buildContacts,
+  buildLabel,
+} from '@/test/support/record-factories';
+import {
   createPopulatedStore,
   loadAfterRestart,
 } from '@/test/support/storage-fixtures';

@@ -5,9 +5,9 @@ import {
   releaseGridCell,
   type MemoFold,
 } from '@/lib/memos/memo-folds';
-import { buildMemo } from '@/test/support/record-factories';
+import { buildMemos } from '@/test/support/record-factories';
 
-const MEMOS = Array.from({ length: 6 }, () => buildMemo());
+const MEMOS = buildMemos(6);
 const tickOrderArbitrary = fc.shuffledSubarray(MEMOS, { minLength: 1 });
 
 function tickMemos(tickedMemos: typeof MEMOS) {

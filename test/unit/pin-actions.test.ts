@@ -8,9 +8,9 @@ import { selectPinnedContacts } from '@/lib/state/selectors';
 import { getContact } from '@/test/support/application-fixtures';
 import {
   buildContact,
+  buildContacts,
   buildPinnedContact,
 } from '@/test/support/record-factories';
-import { buildContacts } from '@/test/support/storage-fixtures';
 import { loadTestApplication } from '@/test/support/test-services';
 
 const getIds = (contacts) => contacts.map(({ id }) => id);

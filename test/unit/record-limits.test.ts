@@ -18,10 +18,10 @@ import {
 } from '@/test/support/application-fixtures';
 import {
   buildContact,
-  buildLabel,
-  buildMemo,
+  buildContacts,
+  buildLabels,
+  buildMemos,
 } from '@/test/support/record-factories';
-import { buildContacts } from '@/test/support/storage-fixtures';
 import { loadTestApplication } from '@/test/support/test-services';
 
 const dana = buildContact();
@@ -43,7 +43,7 @@ describe.each([
     maxCount: 10_000,
     expectedMessage: 'Pinfolk holds up to 10,000 memos',
     buildRecords: (length) => ({
-      memos: Array.from({ length }, () => buildMemo()),
+      memos: buildMemos(length),
     }),
     addRecord: (app) => saveMemo(app, 'new', { text: 'Call', colour: 'sky' }),
   },
@@ -51,9 +51,7 @@ describe.each([
     maxCount: 200,
     expectedMessage: 'Pinfolk holds up to 200 labels',
     buildRecords: (length) => ({
-      labels: Array.from({ length }, (_, order) =>
-        buildLabel({ name: `Label ${order}`, order }),
-      ),
+      labels: buildLabels(length),
     }),
     addRecord: (app) =>
       createLabel(app, { name: 'Work', tapeColour: 'sky' }) !== undefined,

@@ -4,7 +4,7 @@ import { getCentre } from '@/test/e2e/support/touch-driver';
 import {
   buildContact,
   buildLabel,
-  buildMemo,
+  buildMemos,
   buildPinnedContact,
 } from '@/test/support/record-factories';
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings-schema';
@@ -104,7 +104,7 @@ export const BOARD_STATES: ScreenState[] = [
         contactId: 'long',
         labelId: id,
       })),
-      memos: Array.from({ length: 12 }, () => buildMemo({ contactId: 'long' })),
+      memos: buildMemos(12, { contactId: 'long' }),
     },
   },
   {

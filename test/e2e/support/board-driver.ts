@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { CANVAS_WIDTH, type Point } from '@/lib/board/geometry';
 
@@ -24,4 +24,9 @@ export function getTopControlName(page: Page, point: Point) {
       document.elementFromPoint(x, y)?.closest('[role=button]')?.ariaLabel,
     point,
   );
+}
+
+/** Returns a matcher for a point within 0.5 of (`x`, `y`). */
+export function createPointMatcher({ x, y }: Point) {
+  return { x: expect.closeTo(x, 0), y: expect.closeTo(y, 0) };
 }
