@@ -36,7 +36,7 @@ test('a tap on the rail puts the divider at the top of 10,000 people', async ({
   }
 });
 
-test('a drag on the rail scrubs with a letter bubble', async ({
+test('a drag on the rail scrolls to the touched letter', async ({
   app,
   page,
   touch,
@@ -45,8 +45,18 @@ test('a drag on the rail scrubs with a letter bubble', async ({
   const listTop = await getDividerTop(page, 'A');
   await touch.start(await getCentre(getRailLetter(page, 'D')));
   await touch.move([await getCentre(getRailLetter(page, 'R'))]);
-  await expect(page.getByTestId('letter-bubble')).toHaveText('R');
   await expect.poll(() => getDividerTop(page, 'R')).toBe(listTop);
+});
+
+test('the letter bubble is visible only during a drag on the rail', async ({
+  app,
+  page,
+  touch,
+}) => {
+  await app.launch(SAMPLE);
+  await touch.start(await getCentre(getRailLetter(page, 'D')));
+  await touch.move([await getCentre(getRailLetter(page, 'R'))]);
+  await expect(page.getByTestId('letter-bubble')).toHaveText('R');
   await touch.end();
   await expect(page.getByTestId('letter-bubble')).toBeHidden();
 });

@@ -136,13 +136,18 @@ describe('the minimap', () => {
   const getMinimap = () =>
     screen.getByTestId('minimap', { includeHiddenElements: true });
 
-  it('shows while the board moves and hides afterwards', async () => {
+  it('is visible after a pan', async () => {
     await renderBoard();
     await dragFrom({ x: 20, y: 20 }, { x: 30, y: 0 });
     expect(getMinimap()).toHaveAnimatedStyle({
       opacity: 1,
       transform: [{ translateX: 0 }],
     });
+  });
+
+  it('is hidden 3 seconds after a pan', async () => {
+    await renderBoard();
+    await dragFrom({ x: 20, y: 20 }, { x: 30, y: 0 });
     await advanceTime(3000);
     expect(getMinimap()).toHaveAnimatedStyle({
       opacity: 0,

@@ -94,13 +94,18 @@ describe('dragging a card', () => {
     expect(store.getRecords('contacts')).toMatchObject([{ x: 0, y: 0 }]);
   });
 
-  it('keeps the new position and shows the toast when the write fails', async () => {
+  it('keeps the new position when the write fails', async () => {
     const { store } = await renderBoard();
     store.failNextWrite();
-    const touch = await startDrag();
-    await touch.end();
-    expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
+    await (await startDrag()).end();
     expect(getDrawnCard('Dana Ruiz')).toMatchObject({ x: 940, y: 1460 });
+  });
+
+  it('shows the toast when the write fails', async () => {
+    const { store } = await renderBoard();
+    store.failNextWrite();
+    await (await startDrag()).end();
+    expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
   });
 });
 

@@ -89,10 +89,18 @@ describe('a failed write', () => {
     return sheet;
   }
 
-  it('keeps the edit and says that it is not saved', async () => {
+  it('keeps the edit in the field', async () => {
     await renderFailedEdit();
     expect(screen.getByLabelText('Role')).toHaveDisplayValue('Architect');
+  });
+
+  it('shows the toast', async () => {
+    await renderFailedEdit();
     expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
+  });
+
+  it('shows the status Not saved', async () => {
+    await renderFailedEdit();
     expect(screen.getByText('Not saved')).toBeVisible();
   });
 

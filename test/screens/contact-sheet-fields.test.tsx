@@ -15,12 +15,17 @@ import {
 const EMAIL_WARNING = "This doesn't look like an email address";
 
 describe('the text fields', () => {
-  it('keep the last valid name when Name is emptied, and say so', async () => {
+  it('keep the last valid name when Name is emptied', async () => {
     const { getStoredContact } = await renderContactSheet();
     await typeText('Name', '');
-    expect(screen.getByText(/stays “Dana Ruiz”/)).toBeVisible();
     await press('button', 'Close');
     expect(getStoredContact()?.name).toBe('Dana Ruiz');
+  });
+
+  it('show the stored name in a hint when Name is emptied', async () => {
+    await renderContactSheet();
+    await typeText('Name', '');
+    expect(screen.getByText(/stays “Dana Ruiz”/)).toBeVisible();
   });
 
   it('keep the whole name when it is deleted letter by letter', async () => {
@@ -80,10 +85,15 @@ describe('a malformed email', () => {
     expect(screen.getByText(EMAIL_WARNING)).toBeVisible();
   });
 
-  it('keeps its warning while it is being corrected', async () => {
+  it('keeps its warning when the field takes focus', async () => {
     await renderContactSheet({ email: 'dana@example' });
     fireEvent(screen.getByLabelText('Email'), 'focus');
     expect(screen.getByText(EMAIL_WARNING)).toBeVisible();
+  });
+
+  it('has no warning once it is corrected', async () => {
+    await renderContactSheet({ email: 'dana@example' });
+    fireEvent(screen.getByLabelText('Email'), 'focus');
     await typeText('Email', 'dana@example.com');
     expect(screen.queryByText(EMAIL_WARNING)).toBeNull();
   });

@@ -22,9 +22,13 @@ function renderNewSheet(query = '') {
 }
 
 describe('a new contact', () => {
-  it('focuses Name and says that it needs one', async () => {
+  it('focuses Name', async () => {
     await renderNewSheet();
     expect(screen.getByLabelText('Name')).toHaveProp('autoFocus', true);
+  });
+
+  it('shows that a name is required', async () => {
+    await renderNewSheet();
     expect(
       screen.getByText('This card needs a name to be kept.'),
     ).toBeVisible();

@@ -52,10 +52,15 @@ describe('the card', () => {
     },
   );
 
-  it('is brought into view by Show on board', async () => {
-    const { store, getPathname } = await renderContactSheet(PINNED);
+  it('has a Show on board button that opens the Board', async () => {
+    const { getPathname } = await renderContactSheet(PINNED);
     await press('button', 'Show on board');
     expect(getPathname()).toBe('/');
+  });
+
+  it('has a Show on board button that stores the viewport', async () => {
+    const { store } = await renderContactSheet(PINNED);
+    await press('button', 'Show on board');
     expect(store.getRecords('settings')).toHaveLength(1);
   });
 
@@ -66,10 +71,15 @@ describe('the card', () => {
 });
 
 describe('labels and memos', () => {
-  it('a tape toggles its label', async () => {
+  it('a press on a checked label removes its link', async () => {
     const { store } = await renderLinkedSheet();
     await press('checkbox', 'Work');
     expect(store.getRecords('contactLabels')).toEqual([]);
+  });
+
+  it('a second press on a label restores its link', async () => {
+    const { store } = await renderLinkedSheet();
+    await press('checkbox', 'Work');
     await press('checkbox', 'Work');
     expect(store.getRecords('contactLabels')).toEqual([LINK]);
   });
@@ -118,11 +128,17 @@ describe('Delete contact', () => {
     expect(store.writeLog).toEqual([]);
   });
 
-  it('removes the contact and closes the sheet', async () => {
-    const { store, getPathname } = await renderLinkedSheet();
+  it('removes the contact', async () => {
+    const { store } = await renderLinkedSheet();
     await press('button', 'Delete contact');
     await press('button', 'Delete');
     expect(store.getRecords('contacts')).toEqual([]);
+  });
+
+  it('closes the sheet', async () => {
+    const { getPathname } = await renderLinkedSheet();
+    await press('button', 'Delete contact');
+    await press('button', 'Delete');
     expect(getPathname()).toBe('/');
   });
 

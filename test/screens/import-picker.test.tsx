@@ -102,11 +102,17 @@ describe('importing', () => {
     expect(store.getRecords('contacts')).toMatchObject([{ pinned: true }]);
   });
 
-  it('closes the sheet and shows the result', async () => {
+  it('closes the sheet', async () => {
     const { getPathname } = await renderPicker();
     await press('button', 'Select all');
     await pressAndWait('Import 3 people');
     expect(getPathname()).toBe('/');
+  });
+
+  it('shows the result', async () => {
+    await renderPicker();
+    await press('button', 'Select all');
+    await pressAndWait('Import 3 people');
     expect(screen.getByText('3 people imported')).toBeOnTheScreen();
   });
 

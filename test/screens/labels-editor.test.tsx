@@ -164,12 +164,19 @@ describe('closing the editor', () => {
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 
-  it('closes and stores nothing on Discard', async () => {
-    const { store, getPathname } = await openNewLabel();
+  it('closes on Discard', async () => {
+    const { getPathname } = await openNewLabel();
     await typeText('Label name', 'Book club');
     await press('button', 'Close');
     await press('button', 'Discard');
     expect(getPathname()).toBe('/labels');
+  });
+
+  it('stores nothing on Discard', async () => {
+    const { store } = await openNewLabel();
+    await typeText('Label name', 'Book club');
+    await press('button', 'Close');
+    await press('button', 'Discard');
     expect(store.getRecords('labels')).toEqual([work]);
   });
 });

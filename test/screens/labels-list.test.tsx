@@ -40,8 +40,8 @@ async function openDeleteDialog() {
 }
 
 describe('label suggestions', () => {
-  it('offers five and stores none', async () => {
-    const { store } = await renderApp({ url: '/labels' });
+  it('lists five names', async () => {
+    await renderApp({ url: '/labels' });
     expect(getButtonNames(/^Add /)).toEqual([
       'Add Work',
       'Add Family',
@@ -49,6 +49,10 @@ describe('label suggestions', () => {
       'Add Services',
       'Add Follow up',
     ]);
+  });
+
+  it('stores no label before a press', async () => {
+    const { store } = await renderApp({ url: '/labels' });
     expect(store.getRecords('labels')).toEqual([]);
   });
 

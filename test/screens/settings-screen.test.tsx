@@ -93,10 +93,15 @@ describe('Erase everything', () => {
     expect(store.writeLog).toEqual([]);
   });
 
-  it('clears the store and says so', async () => {
+  it('clears the store', async () => {
     const { store } = await renderConfirmation();
     await press('button', 'Erase for good');
     expect(store.getRecords('contacts')).toEqual([]);
+  });
+
+  it('shows a notice on success', async () => {
+    await renderConfirmation();
+    await press('button', 'Erase for good');
     expect(screen.getByText('Everything erased')).toBeOnTheScreen();
   });
 

@@ -163,14 +163,19 @@ it.each([
   expect(store.writeLog).toEqual([]);
 });
 
-it('centres and pulses a focused card', async () => {
+it('centres the viewport on a focused card', async () => {
   const { app } = await loadBoard();
   setViewport(app, { scale: 1, offsetX: 0, offsetY: 0 });
-
   focusCard(app, omar.id);
-
-  expect(app.state.getState()).toMatchObject({
-    settings: { boardOffsetX: 415, boardOffsetY: 835 },
-    pulsedContactId: omar.id,
+  expect(app.state.getState().settings).toMatchObject({
+    boardOffsetX: 415,
+    boardOffsetY: 835,
   });
+});
+
+it('sets pulsedContactId to a focused card', async () => {
+  const { app } = await loadBoard();
+  setViewport(app, { scale: 1, offsetX: 0, offsetY: 0 });
+  focusCard(app, omar.id);
+  expect(app.state.getState().pulsedContactId).toBe(omar.id);
 });

@@ -45,8 +45,11 @@ describe.each([
 });
 
 describe('createSampleRecords', () => {
-  it('has 48 contacts, 11 of them pinned', () => {
+  it('has 48 contacts', () => {
     expect(sampleRecords.contacts).toHaveLength(48);
+  });
+
+  it('has 11 pinned contacts', () => {
     expect(sampleRecords.contacts.filter(({ pinned }) => pinned)).toHaveLength(
       11,
     );

@@ -99,6 +99,11 @@ describe('a re-import', () => {
     });
     await importEntries(app, [DANA_ENTRY]);
     expect(store.writeLog).toEqual([]);
+  });
+
+  it('counts a skipped contact in the toast', async () => {
+    const { app } = await loadTestApplication({ contacts: [STORED_DANA] });
+    await importEntries(app, [DANA_ENTRY]);
     expect(getToastMessages(app)).toEqual(['1 person skipped']);
   });
 
