@@ -1,3 +1,4 @@
+import { clampCardPosition } from '@/lib/board/geometry';
 import {
   arrangeCardsInGrid,
   moveCard,
@@ -108,6 +109,15 @@ describe('arrangeCardsInGrid', () => {
     arrangeCardsInGrid(app);
 
     expect(store.writeLog).toEqual([]);
+  });
+
+  it('keeps 120 cards inside the canvas', async () => {
+    const { app } = await loadTestApplication({ contacts: buildCards(120) });
+    arrangeCardsInGrid(app);
+    const positions = [...app.state.getState().contacts.values()].map(
+      ({ x, y }) => ({ x, y }),
+    );
+    expect(positions.map(clampCardPosition)).toEqual(positions);
   });
 });
 

@@ -90,6 +90,18 @@ describe('a first import', () => {
     await Promise.all([1, 2].map(() => importEntries(app, [DANA_ENTRY])));
     expect(store.getRecords('contacts')).toHaveLength(1);
   });
+
+  it('stores nameless entries under their company or phone', async () => {
+    const { app, store } = await loadTestApplication();
+    await importEntries(app, [
+      { id: 'a1', company: 'Harbour Plumbing' },
+      { id: 'a2', phone: '202 555 0188' },
+    ]);
+    expect(store.getRecords('contacts')).toMatchObject([
+      { name: 'Harbour Plumbing' },
+      { name: '202 555 0188' },
+    ]);
+  });
 });
 
 describe('a re-import', () => {

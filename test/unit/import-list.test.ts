@@ -29,6 +29,13 @@ describe('createImportCandidate', () => {
     );
   });
 
+  it('truncates a name at 80 code units without splitting an emoji', () => {
+    const name = `🌻 Mia ${'🌻'.repeat(50)}`;
+    expect(createImportCandidate({ id: 'a1', name })?.name).toBe(
+      `🌻 Mia ${'🌻'.repeat(36)}`,
+    );
+  });
+
   it('truncates a fallback name to the name limit', () => {
     const company = 'x'.repeat(150);
     expect(createImportCandidate({ id: 'a1', company })).toMatchObject({

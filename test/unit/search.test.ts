@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { createContactDirectory } from '@/lib/contacts/contact-directory';
 import { describeMatch } from '@/lib/search/describe-match';
 import { createSearchKey, searchEntries } from '@/lib/search/search-entries';
 import { nameArbitrary } from '@/test/support/name-arbitrary';
@@ -141,4 +142,20 @@ describe('searchEntries', () => {
       { numRuns: 500 },
     );
   });
+
+  describe.each(['en', 'tr', 'az', 'lt', 'el'])(
+    'in the locale %s',
+    (locale) => {
+      it.each([
+        ['ipek', 'İpek Işıklı'],
+        ['isikli', 'İpek Işıklı'],
+        ['χρηστ', 'Χρήστος Λάμπρου'],
+      ])('%s finds %s', (query, name) => {
+        const entries = createContactDirectory(locale).getEntries(
+          new Map([['a', { id: 'a', name }]]),
+        );
+        expect(searchEntries(entries, query)).toHaveLength(1);
+      });
+    },
+  );
 });
