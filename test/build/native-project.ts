@@ -7,7 +7,7 @@ const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'plugins'];
 
 /**
  * Generates the native project before the calling file's tests, in a temporary
- * directory so that the checkout stays clean. The returned functions take
+ * directory so that the work tree is unmodified. The returned functions take
  * a path inside the generated android/ or ios/ directory.
  */
 export function setUpNativeProject(platform: 'android' | 'ios') {

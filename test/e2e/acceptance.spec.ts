@@ -1,9 +1,9 @@
 import {
+  ARRANGED_CARDS,
   buildLinkedRecords,
   buildOverlappingCards,
-  buildScatteredCards,
   buildSearchRecords,
-  TIDIED_CARDS,
+  buildUnarrangedCards,
 } from '@/test/support/acceptance-records';
 import {
   createPointMatcher,
@@ -97,13 +97,13 @@ test('the lower of two overlapping cards is on top during and after its drag', a
     .toBe('Dana Ruiz');
 });
 
-test('Tidy puts seven cards in straight A–Z rows of five and two', async ({
+test('Tidy arranges seven untilted cards in A–Z rows of five and two', async ({
   app,
   page,
 }) => {
-  await app.launch({ records: { contacts: buildScatteredCards() } });
+  await app.launch({ records: { contacts: buildUnarrangedCards() } });
   await app.tapButton('Tidy');
-  for (const { name, x, y } of TIDIED_CARDS) {
+  for (const { name, x, y } of ARRANGED_CARDS) {
     await expect(getCard(page, name)).toHaveCSS(
       'transform',
       `matrix(1, 0, 0, 1, ${x}, ${y})`,
@@ -143,7 +143,7 @@ test('a search with Not on board lists only the unpinned match', async ({
   await expect(pinToggles).toHaveAccessibleName('Pin Noor Haddad');
 });
 
-test("a label's count follows the people added to it and taken off it", async ({
+test("a label's count is updated when contacts are added and removed", async ({
   app,
   page,
 }) => {
@@ -173,7 +173,7 @@ test("a label's count follows the people added to it and taken off it", async ({
   ).toBeVisible();
 });
 
-test('a ticked memo is in the Done drawer and done on the contact sheet', async ({
+test('a checked memo is in the Done drawer and done on the contact sheet', async ({
   app,
   page,
 }) => {
@@ -187,7 +187,7 @@ test('a ticked memo is in the Done drawer and done on the contact sheet', async 
   ).toBeChecked();
 });
 
-test('denied contacts access offers Settings, and adding by hand still works', async ({
+test('denied contacts access offers Settings, and manual entry still works', async ({
   app,
   page,
 }) => {
@@ -214,7 +214,7 @@ test('Email without a mail app shows a message', async ({ app, page }) => {
   );
 });
 
-test('deleting a contact lowers its label count and keeps its memo unlinked', async ({
+test('deleting a contact decrements its label count and keeps its memo unlinked', async ({
   app,
   page,
 }) => {

@@ -50,7 +50,7 @@ test('a tap on the minimap moves the viewport there', async ({
   await expect(getCard(page, 'Daniel Okoro')).toBeInViewport();
 });
 
-test('Back to cards leaves a stored viewport that is out of range', async ({
+test('Back to cards shows a card when the stored viewport is out of range', async ({
   app,
   page,
 }) => {

@@ -12,7 +12,7 @@ import { getCentre } from '@/test/e2e/support/touch-driver';
 import { buildPinnedContact } from '@/test/support/record-factories';
 
 const DANA = buildPinnedContact({ id: 'dana' });
-const CORK_POINT = { x: 195, y: 200 };
+const BACKGROUND_POINT = { x: 195, y: 200 };
 
 function createRecords(settings: Partial<Settings> = {}, contact = DANA) {
   return {
@@ -24,7 +24,7 @@ function createRecords(settings: Partial<Settings> = {}, contact = DANA) {
 }
 
 for (const boardScale of [0.5, 1, 2]) {
-  test(`a dragged card stays under the finger at scale ${boardScale}`, async ({
+  test(`a dragged card stays under the pointer at scale ${boardScale}`, async ({
     app,
     page,
     touch,
@@ -43,11 +43,11 @@ for (const boardScale of [0.5, 1, 2]) {
 test('a drag writes nothing before the drop', async ({ app, page, touch }) => {
   await app.launch(createRecords());
   await touch.start(await getCentre(getCard(page, 'Dana Ruiz')));
-  await touch.move([CORK_POINT]);
+  await touch.move([BACKGROUND_POINT]);
   expect(await app.getStoredRecords('contacts')).toEqual([DANA]);
 });
 
-test('a drag near the frame scrolls the board', async ({
+test('a drag near the viewport edge scrolls the board', async ({
   app,
   page,
   touch,
@@ -93,26 +93,26 @@ test('a tap with 3 points of movement opens the sheet', async ({
   await expect(page).toHaveURL('/contact/dana');
 });
 
-test('a pan from cork across a card changes no card', async ({
+test('a pan from the background across a card changes no card', async ({
   app,
   page,
   touch,
 }) => {
   await app.launch(createRecords());
   const before = await getCanvasGeometry(page);
-  await touch.drag(CORK_POINT, { x: 195, y: 560 });
+  await touch.drag(BACKGROUND_POINT, { x: 195, y: 560 });
   expect((await getCanvasGeometry(page)).y).toBeGreaterThan(before.y + 300);
   expect(await app.getStoredRecords('contacts')).toEqual([DANA]);
 });
 
-test('a flick keeps the board moving after release', async ({
+test('a pan continues with momentum after release', async ({
   app,
   page,
   touch,
 }) => {
   await app.launch(createRecords());
   const before = await getCanvasGeometry(page);
-  await touch.start(CORK_POINT);
+  await touch.start(BACKGROUND_POINT);
   await touch.move([{ x: 195, y: 400 }]);
   await touch.end();
   await expect
@@ -139,11 +139,7 @@ test('a pinch that starts on a card zooms and changes no card', async ({
   expect(await app.getStoredRecords('contacts')).toEqual([DANA]);
 });
 
-test('a pinch keeps the point between the fingers in place', async ({
-  app,
-  page,
-  touch,
-}) => {
+test('a pinch keeps its focal point fixed', async ({ app, page, touch }) => {
   await app.launch(createRecords({}, { ...DANA, x: 860, y: 1260 }));
   const { x, y } = await getCentre(getCard(page, 'Dana Ruiz'));
   await touch.start({ x, y: y - 40 });
@@ -159,16 +155,12 @@ test('a pinch keeps the point between the fingers in place', async ({
   expect(Math.hypot(centre.x - x, centre.y - y)).toBeLessThan(8);
 });
 
-test('a second finger returns a dragged card to its position', async ({
-  app,
-  page,
-  touch,
-}) => {
+test('a second pointer cancels a card drag', async ({ app, page, touch }) => {
   await app.launch(createRecords());
   const start = await getCentre(getCard(page, 'Dana Ruiz'));
   await touch.start(start);
   await touch.move([{ x: start.x, y: start.y + 80 }]);
-  await touch.start(CORK_POINT);
+  await touch.start(BACKGROUND_POINT);
   await expect
     .poll(() => getCentre(getCard(page, 'Dana Ruiz')))
     .toEqual(createPointMatcher(start));
@@ -180,7 +172,7 @@ test('the viewport is restored after a restart', async ({
   touch,
 }) => {
   await app.launch(createRecords());
-  await touch.drag(CORK_POINT, { x: 100, y: 300 });
+  await touch.drag(BACKGROUND_POINT, { x: 100, y: 300 });
   await expect
     .poll(async () => {
       const [settings] = await app.getStoredRecords('settings');

@@ -88,7 +88,7 @@ test('a new query starts at the top of its results', async ({ app, page }) => {
   await expect(getRow(page, 'Amara Okafor')).toBeInViewport();
 });
 
-test('the scroll position survives a pin and a visit to the Board', async ({
+test('the scroll position is kept after a pin and a tab change', async ({
   app,
   page,
 }) => {
@@ -119,7 +119,11 @@ test('Undo shows a deleted first section at the top again', async ({
   await expect.poll(() => getDividerTop(page, 'A')).toBe(listTop);
 });
 
-test('a bulk recolour survives a restart', async ({ app, page, touch }) => {
+test('a bulk recolour persists across a restart', async ({
+  app,
+  page,
+  touch,
+}) => {
   const contacts = ['Dana Ruiz', 'Kenji Mori', 'Noor Haddad'].map((name) =>
     buildContact({ name }),
   );
@@ -136,7 +140,7 @@ test('a bulk recolour survives a restart', async ({ app, page, touch }) => {
   ]);
 });
 
-test('a label made during a selection can be chosen at once', async ({
+test('a label created during a selection is selectable', async ({
   app,
   page,
   touch,
@@ -201,7 +205,7 @@ test('Birthdays lists the next birthday with its age', async ({
 test.describe('on a 320 × 568 screen', () => {
   test.use({ viewport: { width: 320, height: 568 } });
 
-  test('a rail of many alphabets ends above the tab bar', async ({
+  test('a rail with sections of many scripts ends above the tab bar', async ({
     app,
     page,
   }) => {

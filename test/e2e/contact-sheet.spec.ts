@@ -61,7 +61,7 @@ test('a birthday entered in New York is the same day in Auckland', async ({
   await expect(page.getByLabel('Date')).toHaveValue('1990-12-09');
 });
 
-test('closing a nameless sheet with a phone number asks first', async ({
+test('closing a nameless sheet with a phone number requires confirmation', async ({
   app,
   page,
 }) => {

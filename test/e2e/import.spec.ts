@@ -2,10 +2,7 @@ import { expect, test } from '@/test/e2e/support/fixtures';
 
 const path = '/import';
 
-test('imported people are stored, and marked after a restart', async ({
-  app,
-  page,
-}) => {
+test('an imported contact is marked after a restart', async ({ app, page }) => {
   await app.launch({ path });
   await page.getByRole('checkbox', { name: 'Ben Carter' }).tap();
   await app.tapButton('Import 1 person');
@@ -16,7 +13,7 @@ test('imported people are stored, and marked after a restart', async ({
   ).toContainText('Imported');
 });
 
-test('Undo removes everyone that an import added', async ({ app, page }) => {
+test('Undo removes every imported contact', async ({ app, page }) => {
   await app.launch({ path });
   await app.tapButton('Select all');
   await app.tapButton('Import 39 people');
@@ -25,7 +22,7 @@ test('Undo removes everyone that an import added', async ({ app, page }) => {
   await expect.poll(() => app.getStoredRecords('contacts')).toEqual([]);
 });
 
-test('a re-import asks once for the whole batch', async ({ app, page }) => {
+test('a re-import prompts once for the whole batch', async ({ app, page }) => {
   await app.launch({ path, scenario: 'sample' });
   await app.tapButton('Select all');
   await app.tapButton(/^Import \d+ people/);

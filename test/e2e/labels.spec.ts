@@ -6,7 +6,7 @@ import { buildLabels } from '@/test/support/record-factories';
 
 const ROW_HEIGHT = 84;
 
-function getStrips(page: Page) {
+function getLabelRows(page: Page) {
   return page.getByRole('button', { name: /^Label \d+, / });
 }
 
@@ -26,9 +26,9 @@ test.describe('the label list', () => {
       await getHandleCentre(page, 0),
       await getHandleCentre(page, 2),
     );
-    await expect(getStrips(page)).toHaveText(expectedOrder);
+    await expect(getLabelRows(page)).toHaveText(expectedOrder);
     await app.restart();
-    await expect(getStrips(page)).toHaveText(expectedOrder);
+    await expect(getLabelRows(page)).toHaveText(expectedOrder);
   });
 
   test('reorders by drag in a list that scrolls', async ({
@@ -44,10 +44,10 @@ test.describe('the label list', () => {
       await getHandleCentre(page, 1),
       await getHandleCentre(page, 4),
     );
-    await expect(getStrips(page).nth(4)).toHaveText(/Label 2/);
+    await expect(getLabelRows(page).nth(4)).toHaveText(/Label 2/);
   });
 
-  test('scrolls while a dragged strip is held at the bottom edge', async ({
+  test('scrolls while a dragged row is held at the bottom edge', async ({
     page,
     app,
     touch,
@@ -60,7 +60,7 @@ test.describe('the label list', () => {
     const { x, y } = await getHandleCentre(page, 1);
     const tabBox = await page.getByRole('tablist').boundingBox();
     await touch.start({ x, y });
-    // The list takes its direction from the velocity, which a busy machine would
+    // The list takes its direction from the velocity, which a high CPU load would
     // reduce to zero, so each move carries the timestamp of one frame.
     let timestamp = Date.now() / 1000;
     for (let touchY = y; touchY < tabBox!.y; touchY += 16) {
@@ -94,21 +94,21 @@ test.describe('the label list', () => {
     });
     await page.getByTestId('label-drag-handle').nth(1).tap();
     await page.waitForTimeout(500);
-    const { x, y } = await getCentre(getStrips(page).nth(5));
+    const { x, y } = await getCentre(getLabelRows(page).nth(5));
     await touch.drag({ x, y }, { x, y: y - 4 * ROW_HEIGHT });
     await expect(
       page.getByText('Label 1', { exact: true }),
     ).not.toBeInViewport();
   });
 
-  test('scrolls by a swipe on a strip', async ({ page, app, touch }) => {
+  test('scrolls by a swipe on a row', async ({ page, app, touch }) => {
     await app.launch({
       path: '/labels',
       records: { labels: buildLabels(200) },
     });
-    const { x, y } = await getCentre(getStrips(page).nth(5));
+    const { x, y } = await getCentre(getLabelRows(page).nth(5));
     await touch.drag({ x, y }, { x, y: y - 4 * ROW_HEIGHT });
-    await expect(getStrips(page).first()).not.toBeInViewport();
+    await expect(getLabelRows(page).first()).not.toBeInViewport();
   });
 
   test('mounts only part of 200 labels', async ({ page, app }) => {
@@ -116,8 +116,8 @@ test.describe('the label list', () => {
       path: '/labels',
       records: { labels: buildLabels(200) },
     });
-    await expect(getStrips(page).nth(12)).toBeAttached();
-    expect(await getStrips(page).count()).toBeLessThan(60);
+    await expect(getLabelRows(page).nth(12)).toBeAttached();
+    expect(await getLabelRows(page).count()).toBeLessThan(60);
   });
 
   test('scrolls to a label that is added below the visible rows', async ({
@@ -146,7 +146,7 @@ test.describe('the label editor', () => {
     expect(await app.getStoredRecords('labels')).toHaveLength(1);
   });
 
-  test('shows the name, its error and Save in the space above a small keyboard', async ({
+  test('shows the name and its error above the keyboard at 320 × 568', async ({
     page,
     app,
   }) => {

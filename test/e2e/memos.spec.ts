@@ -8,7 +8,7 @@ function buildNumberedMemos(count: number) {
   ).reverse();
 }
 
-test('a written memo is on the grid after a restart', async ({ app, page }) => {
+test('a saved memo is in the grid after a restart', async ({ app, page }) => {
   await app.launch({ path: '/memos' });
   await app.tapButton('Write a memo');
   await page.getByLabel('Memo text').fill('Buy stamps');
@@ -20,7 +20,10 @@ test('a written memo is on the grid after a restart', async ({ app, page }) => {
   ).toBeVisible();
 });
 
-test('the next memo takes the cell of a ticked memo', async ({ app, page }) => {
+test('the next memo takes the cell of a checked memo', async ({
+  app,
+  page,
+}) => {
   await app.launch({
     path: '/memos',
     records: { memos: buildNumberedMemos(30) },
@@ -39,7 +42,7 @@ test('the next memo takes the cell of a ticked memo', async ({ app, page }) => {
   }).toPass();
 });
 
-test('a fold in a scrolled grid starts on its square', async ({
+test('the fold animation in a scrolled grid starts at the cell of its memo', async ({
   app,
   page,
 }) => {
@@ -60,7 +63,10 @@ test('a fold in a scrolled grid starts on its square', async ({
   expect(copyBox!.y).toBeCloseTo(squareBox!.y, 0);
 });
 
-test('a second tap in mid-fold un-ticks the memo', async ({ app, page }) => {
+test('a second tap during the fold animation unchecks the memo', async ({
+  app,
+  page,
+}) => {
   await page.clock.install();
   await app.launch({
     path: '/memos',
@@ -76,7 +82,7 @@ test('a second tap in mid-fold un-ticks the memo', async ({ app, page }) => {
   await expect(page.getByRole('button', { name: 'Done (0)' })).toBeVisible();
 });
 
-test('a tick completes with reduced motion', async ({ app, page }) => {
+test('a memo is marked done with reduced motion', async ({ app, page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await app.launch({
     path: '/memos',

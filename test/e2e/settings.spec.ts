@@ -6,10 +6,7 @@ import { buildContact, buildMemo } from '@/test/support/record-factories';
 
 const path = '/settings';
 
-test('Dark applies to the app and survives a restart', async ({
-  app,
-  page,
-}) => {
+test('the Dark theme is applied after a restart', async ({ app, page }) => {
   await app.launch({ path });
   await page.getByRole('radio', { name: 'Dark' }).tap();
   await app.restart();

@@ -1,6 +1,9 @@
 import { expect, test } from '@/test/e2e/support/fixtures';
 
-test('an unknown link offers a way to the Board', async ({ app, page }) => {
+test('an unknown route has a button that opens the Board', async ({
+  app,
+  page,
+}) => {
   await app.launch({ path: '/unknown' });
   await app.tapButton('Go to the board');
   await expect(

@@ -3,17 +3,17 @@ import { screen } from '@testing-library/react-native';
 import { createFakeAddressBook } from '@/dev/fake-address-book';
 import { COLLECTION_NAMES } from '@/lib/storage/collections';
 import {
-  buildOverlappingCards,
-  buildScatteredCards,
-  buildSearchRecords,
+  ARRANGED_CARDS,
   buildLinkedRecords,
-  TIDIED_CARDS,
+  buildOverlappingCards,
+  buildSearchRecords,
+  buildUnarrangedCards,
 } from '@/test/support/acceptance-records';
 import {
   ANIMATION_SETTLE_MS,
   dragCard,
   getCardScreenPoint,
-  getDrawnCard,
+  getRenderedCard,
   longPressCard,
   queryCard,
   startTouch,
@@ -64,30 +64,30 @@ it('a dragged card is in the same position after a restart', async () => {
   });
   await dragCard('Dana Ruiz', { x: 90, y: 180 });
   await restart();
-  expect(getDrawnCard('Dana Ruiz')).toMatchObject({ x: 1015, y: 1635 });
+  expect(getRenderedCard('Dana Ruiz')).toMatchObject({ x: 1015, y: 1635 });
 });
 
 it('the lower of two overlapping cards is on top during and after its drag', async () => {
   await renderApp({ records: { contacts: buildOverlappingCards() } });
   const touch = await startTouch(getCardScreenPoint('Dana Ruiz'));
   await touch.move({ x: 60, y: 40 });
-  expect(getDrawnCard('Dana Ruiz').zIndex).toBeGreaterThan(
-    getDrawnCard('Kenji Mori').zIndex,
+  expect(getRenderedCard('Dana Ruiz').zIndex).toBeGreaterThan(
+    getRenderedCard('Kenji Mori').zIndex,
   );
   await touch.end();
   await advanceTime(ANIMATION_SETTLE_MS);
-  expect(getDrawnCard('Dana Ruiz').zIndex).toBeGreaterThan(
-    getDrawnCard('Kenji Mori').zIndex,
+  expect(getRenderedCard('Dana Ruiz').zIndex).toBeGreaterThan(
+    getRenderedCard('Kenji Mori').zIndex,
   );
 });
 
-it('Tidy puts seven cards in straight A–Z rows of five and two', async () => {
-  await renderApp({ records: { contacts: buildScatteredCards() } });
+it('Tidy arranges seven untilted cards in A–Z rows of five and two', async () => {
+  await renderApp({ records: { contacts: buildUnarrangedCards() } });
   await press('button', 'Tidy');
   await advanceTime(ANIMATION_SETTLE_MS);
   expect(
-    TIDIED_CARDS.map(({ name }) => ({ name, ...getDrawnCard(name) })),
-  ).toMatchObject(TIDIED_CARDS);
+    ARRANGED_CARDS.map(({ name }) => ({ name, ...getRenderedCard(name) })),
+  ).toMatchObject(ARRANGED_CARDS);
 });
 
 it('a card recoloured and removed by its menu is mint and unpinned in the Index', async () => {
@@ -115,7 +115,7 @@ it('a search with Not on board lists only the unpinned match', async () => {
   ]);
 });
 
-it("a label's count follows the people added to it and taken off it", async () => {
+it("a label's count is updated when contacts are added and removed", async () => {
   await renderApp({
     records: {
       contacts: [buildContact(), buildContact({ name: 'Kenji Mori' })],
@@ -141,7 +141,7 @@ it("a label's count follows the people added to it and taken off it", async () =
   ).toBeOnTheScreen();
 });
 
-it('a ticked memo is in the Done drawer and done on the contact sheet', async () => {
+it('a checked memo is in the Done drawer and done on the contact sheet', async () => {
   await renderApp({ records: buildLinkedRecords(), url: '/memos' });
   await press('checkbox', 'Send the floor plan');
   await advanceTime(ANIMATION_SETTLE_MS);
@@ -153,7 +153,7 @@ it('a ticked memo is in the Done drawer and done on the contact sheet', async ()
   ).toBeChecked();
 });
 
-it('denied contacts access offers Settings, and adding by hand still works', async () => {
+it('denied contacts access offers Settings, and manual entry still works', async () => {
   await renderApp({
     services: { addressBook: createFakeAddressBook({ permission: 'denied' }) },
     url: '/contacts',
@@ -180,7 +180,7 @@ it('Email without a mail app shows a message', async () => {
   expect(screen.getByText("Can't open mail on this device")).toBeOnTheScreen();
 });
 
-it('deleting a contact lowers its label count and keeps its memo unlinked', async () => {
+it('deleting a contact decrements its label count and keeps its memo unlinked', async () => {
   const { store } = await renderApp({ records: buildLinkedRecords() });
   await tapCard('Dana Ruiz');
   await press('button', 'Delete contact');

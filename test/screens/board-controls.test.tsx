@@ -6,8 +6,8 @@ import {
   dragCard,
   dragFrom,
   getCardScreenPoint,
-  getDrawnCard,
-  getDrawnViewport,
+  getRenderedCard,
+  getRenderedViewport,
   longPressCard,
   queryCard,
   startTouch,
@@ -56,7 +56,7 @@ describe('a card', () => {
     },
   );
 
-  it('shows the cake from midnight while the app stays open', async () => {
+  it('shows the birthday badge from midnight while the app stays open', async () => {
     let currentDate = new Date(2027, 0, 11, 23, 59, 50);
     await renderApp({
       records: {
@@ -73,12 +73,12 @@ describe('a card', () => {
 });
 
 describe('the card menu', () => {
-  it('straightens the card', async () => {
+  it('sets the tilt to 0 on Straighten', async () => {
     await renderBoard();
     await longPressCard('Dana Ruiz');
     await press('button', 'Straighten');
     await advanceTime(ANIMATION_SETTLE_MS);
-    expect(getDrawnCard('Dana Ruiz').tilt).toBe(0);
+    expect(getRenderedCard('Dana Ruiz').tilt).toBe(0);
   });
 
   it('hides the board from screen readers while it is open', async () => {
@@ -107,7 +107,7 @@ describe('Undo', () => {
     await dragCard('Dana Ruiz', { x: 50, y: -90 });
     await press('button', 'Undo');
     await advanceTime(ANIMATION_SETTLE_MS);
-    expect(getDrawnCard('Dana Ruiz')).toMatchObject({
+    expect(getRenderedCard('Dana Ruiz')).toMatchObject({
       x: DANA.x,
       y: DANA.y,
       zIndex: DANA.z,
@@ -158,7 +158,7 @@ describe('the minimap', () => {
   it('moves the viewport to the point that is touched', async () => {
     await renderBoard();
     await (await startTouch({ x: 16, y: 16 }, 'minimap-pan')).end();
-    expect(getDrawnViewport()).toEqual({
+    expect(getRenderedViewport()).toEqual({
       scale: 0.9,
       offsetX: 450,
       offsetY: 900,
@@ -183,7 +183,7 @@ describe('Back to cards', () => {
   });
 });
 
-it('remembers the lock across a restart', async () => {
+it('persists the lock across a restart', async () => {
   const { restart } = await renderBoard();
   await press('switch', 'Lock board');
   await restart();

@@ -9,8 +9,8 @@ import {
   dragCard,
   dragFrom,
   getCardScreenPoint,
-  getDrawnCard,
-  getDrawnViewport,
+  getRenderedCard,
+  getRenderedViewport,
   pinchBoard,
   queryCard,
   startTouch,
@@ -24,7 +24,7 @@ import {
 } from '@/test/support/render-app';
 
 const DANA = buildPinnedContact({ id: 'dana', x: 900, y: 1400 });
-const CORK_POINT = { x: 60, y: 60 };
+const BACKGROUND_POINT = { x: 60, y: 60 };
 
 function renderBoard(settings: Partial<Settings> = {}, contacts = [DANA]) {
   return renderApp({
@@ -53,11 +53,11 @@ describe('dragging a card', () => {
     },
   );
 
-  it('enlarges the card while it is held', async () => {
+  it('scales the card up during the drag', async () => {
     await renderBoard();
     await startDrag();
     await advanceTime(200);
-    expect(getDrawnCard('Dana Ruiz').scale).toBeCloseTo(1.07);
+    expect(getRenderedCard('Dana Ruiz').scale).toBeCloseTo(1.07);
   });
 
   it('writes the card once, on drop', async () => {
@@ -98,7 +98,7 @@ describe('dragging a card', () => {
     const { store } = await renderBoard();
     store.failNextWrite();
     await (await startDrag()).end();
-    expect(getDrawnCard('Dana Ruiz')).toMatchObject({ x: 940, y: 1460 });
+    expect(getRenderedCard('Dana Ruiz')).toMatchObject({ x: 940, y: 1460 });
   });
 
   it('shows the toast when the write fails', async () => {
@@ -110,10 +110,10 @@ describe('dragging a card', () => {
 });
 
 describe('the viewport', () => {
-  it('follows a pan that starts on cork', async () => {
+  it('follows a pan that starts on the background', async () => {
     await renderBoard();
-    await dragFrom(CORK_POINT, { x: 120, y: 250 });
-    expect(getDrawnViewport()).toEqual({
+    await dragFrom(BACKGROUND_POINT, { x: 120, y: 250 });
+    expect(getRenderedViewport()).toEqual({
       scale: 1,
       offsetX: 120,
       offsetY: 250,
@@ -122,20 +122,20 @@ describe('the viewport', () => {
 
   it('is restored after a restart', async () => {
     const { restart } = await renderBoard();
-    await dragFrom(CORK_POINT, { x: 120, y: 250 });
+    await dragFrom(BACKGROUND_POINT, { x: 120, y: 250 });
     await restart();
-    expect(getDrawnViewport()).toEqual({
+    expect(getRenderedViewport()).toEqual({
       scale: 1,
       offsetX: 120,
       offsetY: 250,
     });
   });
 
-  it('zooms about the point between the fingers', async () => {
+  it('zooms about the focal point', async () => {
     await renderBoard();
     const focalPoint = getCardScreenPoint('Dana Ruiz');
     await pinchBoard(focalPoint, 1.5);
-    expect(getDrawnViewport().scale).toBe(1.5);
+    expect(getRenderedViewport().scale).toBe(1.5);
     expect(getCardScreenPoint('Dana Ruiz')).toEqual({
       x: expect.closeTo(focalPoint.x),
       y: expect.closeTo(focalPoint.y),
@@ -148,7 +148,7 @@ describe('the viewport', () => {
       boardOffsetX: -9000,
       boardOffsetY: 7000,
     });
-    expect(getDrawnViewport()).toEqual({
+    expect(getRenderedViewport()).toEqual({
       scale: 2,
       offsetX: -1817,
       offsetY: 2680,
@@ -168,7 +168,7 @@ describe('a locked board', () => {
   it('pans from a card without moving the card', async () => {
     const { store } = await renderBoard({ isBoardLocked: true });
     await dragCard('Dana Ruiz', { x: 40, y: 60 });
-    expect(getDrawnViewport()).toMatchObject({ offsetX: 40, offsetY: 60 });
+    expect(getRenderedViewport()).toMatchObject({ offsetX: 40, offsetY: 60 });
     expect(store.getRecords('contacts')).toEqual([DANA]);
   });
 

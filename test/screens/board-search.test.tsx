@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   ANIMATION_SETTLE_MS,
   getCardScreenPoint,
-  getDrawnCard,
+  getRenderedCard,
   VIEWPORT_CENTRE,
 } from '@/test/support/board-driver';
 import { buildPinnedContact } from '@/test/support/record-factories';
@@ -24,11 +24,11 @@ describe('Find on board', () => {
     await advanceTime(ANIMATION_SETTLE_MS);
   }
 
-  it('dims only the cards that do not match', async () => {
+  it('reduces the opacity of only the cards that do not match', async () => {
     await findOnBoard('archit');
     expect([
-      getDrawnCard('Dana Ruiz').opacity,
-      getDrawnCard('Kenji Mori').opacity,
+      getRenderedCard('Dana Ruiz').opacity,
+      getRenderedCard('Kenji Mori').opacity,
     ]).toEqual([1, 0.3]);
   });
 
@@ -45,16 +45,16 @@ describe('Find on board', () => {
     expect(screen.getByText('2 of 2')).toBeOnTheScreen();
   });
 
-  it('says when no card matches', async () => {
+  it('shows a message when no card matches', async () => {
     await findOnBoard('zzz');
     expect(screen.getByText('No pinned card matches')).toBeOnTheScreen();
   });
 
-  it('undims the cards when it closes', async () => {
+  it('restores the opacity of the cards when it closes', async () => {
     await findOnBoard('archit');
     await press('button', 'Close search');
     await advanceTime(ANIMATION_SETTLE_MS);
-    expect(getDrawnCard('Kenji Mori').opacity).toBe(1);
+    expect(getRenderedCard('Kenji Mori').opacity).toBe(1);
   });
 
   it('closes the Board search when a card is added', async () => {

@@ -48,7 +48,7 @@ it('lists only people with a birthday, soonest first', async () => {
   expect(getListedNames()).toEqual(['Noor Haddad', 'Dana Ruiz', 'Åsa Berg']);
 });
 
-it('shows the days left and the age', async () => {
+it('shows the remaining day count and the age', async () => {
   await renderBirthdays();
   expect(screen.getByText('Turns 37 in 5 days · 16 Jan')).toBeVisible();
 });
@@ -78,14 +78,14 @@ it('follows the date when the app returns to the foreground', async () => {
   expect(screen.getByText('Turns 37 tomorrow · 16 Jan')).toBeVisible();
 });
 
-it('says when no one has a birthday', async () => {
+it('shows an empty state when no contact has a birthday', async () => {
   await renderBirthdays([tom]);
   expect(
     screen.getByRole('heading', { name: 'No birthdays yet' }),
   ).toBeVisible();
 });
 
-it('says when everyone with a birthday is on the board', async () => {
+it('shows an empty state when every contact with a birthday is pinned', async () => {
   await renderBirthdays([dana, tom]);
   await press('checkbox', 'Not on board');
   expect(screen.getByText(/Everyone with a birthday/)).toBeVisible();

@@ -46,7 +46,7 @@ describe('the list', () => {
     ]);
   });
 
-  it('names a row by its person, job and paper colour', async () => {
+  it('names a row by its contact name, subtitle and paper colour', async () => {
     await renderIndex({ contacts });
     expect(
       screen.getByRole('button', {
@@ -55,7 +55,7 @@ describe('the list', () => {
     ).toBeVisible();
   });
 
-  it('counts everyone in the header', async () => {
+  it('shows the contact count in the header', async () => {
     await renderIndex({ contacts });
     expect(screen.getByText('3 people')).toBeVisible();
   });
@@ -80,7 +80,7 @@ describe('navigation', () => {
   });
 });
 
-describe('the push-pin', () => {
+describe('the pin toggle', () => {
   it('pins an unpinned person', async () => {
     const { store } = await renderIndex({ contacts: [noor] });
     await press('switch', 'Pin Noor Haddad');
@@ -115,7 +115,7 @@ describe('the push-pin', () => {
 });
 
 describe('search and filter', () => {
-  it('waits 150 ms after a keystroke', async () => {
+  it('debounces the query by 150 ms', async () => {
     await renderIndex({ contacts });
     await typeText('Search', 'noor');
     await advanceTime(149);
@@ -124,7 +124,7 @@ describe('search and filter', () => {
     expect(getListedNames()).toEqual(['Noor Haddad']);
   });
 
-  it('shows a match in the notes in place of the job', async () => {
+  it('shows a match in the notes instead of the subtitle', async () => {
     await renderIndex({ contacts });
     await searchIndex('sailing');
     expect(screen.getByText('Met sailing')).toBeVisible();
@@ -184,13 +184,13 @@ describe('empty states', () => {
     expect(getPathname()).toBe(pathname);
   });
 
-  it('repeats a query that matches no one', async () => {
+  it('quotes a query that has no match', async () => {
     await renderIndex({ contacts });
     await searchIndex('xylophone');
     expect(screen.getByText(/Nothing matches “xylophone”/)).toBeVisible();
   });
 
-  it('offers to search everyone when a filter hides the matches', async () => {
+  it('clears the filters on Search everyone', async () => {
     await renderIndex({ contacts });
     await press('checkbox', 'Not on board');
     await searchIndex('dana');
@@ -198,7 +198,7 @@ describe('empty states', () => {
     expect(getListedNames()).toEqual(['Dana Ruiz']);
   });
 
-  it('says when everyone is on the board', async () => {
+  it('shows an empty state when every contact is pinned', async () => {
     await renderIndex({ contacts: [dana] });
     await press('checkbox', 'Not on board');
     expect(

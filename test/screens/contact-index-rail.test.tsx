@@ -39,7 +39,7 @@ async function tapSlot(slotIndex: number) {
   );
 }
 
-it('goes to the letter that is tapped', async () => {
+it('selects the letter that is tapped', async () => {
   await renderRail();
   await tapSlot(2);
   expect(getRail()).toHaveAccessibilityValue({ text: 'Ch' });

@@ -43,7 +43,7 @@ function getStoredSummary(store: MemoryStore) {
   };
 }
 
-describe('the mode', () => {
+describe('the selection mode', () => {
   it('starts with the row that is long-pressed', async () => {
     await renderIndex({ contacts });
     fireEvent(screen.getByRole('button', { name: /^Dana Ruiz/ }), 'longPress');
@@ -82,7 +82,7 @@ describe('the mode', () => {
   }
 
   it.each(['Pin', 'Unpin', 'Label', 'Colour', 'Delete'])(
-    'disables %s while no one is selected',
+    'disables %s while the selection is empty',
     async (name) => {
       await renderSelection();
       expect(screen.getByRole('button', { name })).toBeDisabled();
@@ -99,7 +99,7 @@ describe('Select all', () => {
     expect(getHeading('2 selected')).toBeVisible();
   });
 
-  it('deselects everyone on a second press', async () => {
+  it('clears the selection on a second press', async () => {
     await renderSelection();
     await press('checkbox', 'Select all');
     await press('checkbox', 'Select all');
@@ -122,7 +122,7 @@ describe('a selected person whom the search hides', () => {
     expect(screen.getByText(/^1 more is hidden/)).toBeVisible();
   });
 
-  it('is left out of an action', async () => {
+  it('is excluded from an action', async () => {
     const { store } = await renderHiddenSelection();
     await press('button', 'Delete');
     await press('button', 'Delete');
@@ -167,7 +167,7 @@ describe.each([
     write: { operation: 'remove', collection: 'contacts' },
     count: 4,
   },
-])('$action on everyone', ({ action, steps, write, count }) => {
+])('$action on all contacts', ({ action, steps, write, count }) => {
   const applyAction = () =>
     pressInOrder([['checkbox', 'Select all'], ['button', action], ...steps]);
 

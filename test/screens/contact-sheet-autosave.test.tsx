@@ -25,7 +25,7 @@ describe('autosave', () => {
     expect(getStoredContact()).toHaveProperty(field, 'New text');
   });
 
-  it('writes once for a run of keystrokes', async () => {
+  it('writes once for consecutive keystrokes', async () => {
     const { store } = await renderContactSheet();
     for (const text of ['A', 'Ar', 'Arc']) {
       await typeText('Role', text);

@@ -46,14 +46,14 @@ describe('the birthday', () => {
     expect(getButton('Birthday, 4 July')).toBeVisible();
   });
 
-  it('gets its year back when Include year is on again', async () => {
+  it('restores its year when Include year is on again', async () => {
     await renderOpenPicker(JULY_4_1948);
     await press('switch', 'Include year');
     await press('switch', 'Include year');
     expect(getButton('Birthday, 4 July 1948')).toBeVisible();
   });
 
-  it('stores no year when Include year is on but none was picked', async () => {
+  it('shows no year when Include year is on but none was picked', async () => {
     await renderOpenPicker({ birthdayMonth: 7, birthdayDay: 4 });
     await press('switch', 'Include year');
     expect(getButton('Birthday, 4 July')).toBeVisible();
@@ -99,7 +99,7 @@ describe('the birthday', () => {
     expect(getButton('Birthday, Add a birthday')).toBeCollapsed();
   });
 
-  it('keeps Include year on offer after the dialog returns a date', async () => {
+  it('still shows Include year after the dialog returns a date', async () => {
     await renderOpenPicker();
     await pickDate(1990, 12, 9);
     act(() => getPickerProps().onDismiss());

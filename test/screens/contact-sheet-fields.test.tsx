@@ -28,7 +28,7 @@ describe('the text fields', () => {
     expect(screen.getByText(/stays “Dana Ruiz”/)).toBeVisible();
   });
 
-  it('keep the whole name when it is deleted letter by letter', async () => {
+  it('keep the whole name when it is deleted one character at a time', async () => {
     const { getStoredContact } = await renderContactSheet();
     await typeText('Name', 'D');
     await advanceTime(AUTOSAVE_DELAY_MS);
@@ -78,7 +78,7 @@ describe('a malformed email', () => {
     return sheet;
   }
 
-  it('has no warning until the user leaves the field', async () => {
+  it('has no warning until the field loses focus', async () => {
     await renderFocusedEmail();
     expect(screen.queryByText(EMAIL_WARNING)).toBeNull();
     fireEvent(screen.getByLabelText('Email'), 'blur');

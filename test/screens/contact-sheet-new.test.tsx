@@ -65,14 +65,14 @@ describe('a new contact', () => {
     ]);
   });
 
-  it('takes a label directly after its name is typed', async () => {
+  it('accepts a label immediately after its name is typed', async () => {
     const { store } = await renderNewSheet();
     await typeText('Name', 'Dana Ruiz');
     await press('checkbox', 'Work');
     expect(store.getRecords('contactLabels')).toHaveLength(1);
   });
 
-  it('stays deleted when it is deleted in the same visit', async () => {
+  it('stays deleted when it is deleted before the sheet closes', async () => {
     const { store, getPathname } = await renderNewSheet();
     await typeText('Name', 'Dana Ruiz');
     await press('button', 'Delete contact');
@@ -109,7 +109,7 @@ describe('closing a new contact without a name', () => {
     expect(screen.getByLabelText('Phone')).toHaveDisplayValue('020 7946 0958');
   });
 
-  it('asks before it discards a label, and then removes both', async () => {
+  it('removes the contact and its label link on Discard', async () => {
     const { store } = await renderNewSheet();
     await typeText('Name', 'Dana');
     await press('checkbox', 'Work');
@@ -120,7 +120,7 @@ describe('closing a new contact without a name', () => {
     expect(store.getRecords('contactLabels')).toEqual([]);
   });
 
-  it('does not happen when the app goes to the background', async () => {
+  it('keeps the stored contact when the app only enters the background', async () => {
     const { store, setAppState } = await renderNewSheet();
     await typeText('Name', 'Dana');
     await advanceTime(AUTOSAVE_DELAY_MS);

@@ -37,7 +37,7 @@ function renderLinkedSheet() {
 }
 
 describe('the card', () => {
-  it('takes the colour of a swatch', async () => {
+  it('stores the colour of the pressed swatch', async () => {
     const { getStoredContact } = await renderContactSheet();
     await press('radio', 'Mint');
     expect(getStoredContact()?.colour).toBe('mint');
@@ -103,7 +103,7 @@ describe('labels and memos', () => {
     expect(screen.getAllByRole('checkbox')).toHaveLength(21);
   });
 
-  it('a tick box marks its memo done', async () => {
+  it('a checkbox marks its memo done', async () => {
     const { store } = await renderLinkedSheet();
     await press('checkbox', 'Buy stamps');
     expect(store.getRecords('memos')).toMatchObject([{ done: true }]);
@@ -152,7 +152,7 @@ describe('Delete contact', () => {
   });
 });
 
-it('a link to a missing contact says that the card is gone', async () => {
+it('the route of a missing contact shows the not-found screen', async () => {
   await renderApp({ url: '/contact/unknown' });
   expect(
     screen.getByRole('heading', { name: 'This card is gone' }),
@@ -160,7 +160,7 @@ it('a link to a missing contact says that the card is gone', async () => {
 });
 
 describe('Show on board', () => {
-  it('leads from a sheet above the Index to the centred card', async () => {
+  it('centres the card from a sheet above the Index', async () => {
     await renderApp({
       records: { contacts: [buildPinnedContact({ x: 400, y: 600 })] },
       url: '/contacts',
@@ -171,7 +171,7 @@ describe('Show on board', () => {
     expect(getCardScreenPoint('Dana Ruiz')).toEqual(VIEWPORT_CENTRE);
   });
 
-  it('asks before it closes a sheet with unsaved input', async () => {
+  it('requires confirmation to close a sheet with unsaved input', async () => {
     const { getPathname } = await renderApp({
       records: { contacts: [buildContact()] },
       url: '/contacts',

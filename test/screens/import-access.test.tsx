@@ -15,14 +15,14 @@ async function renderImport(addressBook: AddressBook) {
   return view;
 }
 
-it('asks for no permission at launch', async () => {
+it('requests no permission at launch', async () => {
   const addressBook = createFakeAddressBook({ permission: 'granted' });
   const requestPermission = jest.spyOn(addressBook, 'requestPermission');
   await renderApp({ services: { addressBook } });
   expect(requestPermission).not.toHaveBeenCalled();
 });
 
-it('shows a loading state until the address book answers', async () => {
+it('shows a loading state until the address book read resolves', async () => {
   await renderImport({
     ...createFakeAddressBook({ permission: 'granted' }),
     list: () => new Promise(() => {}),
@@ -32,7 +32,7 @@ it('shows a loading state until the address book answers', async () => {
   ).toBeVisible();
 });
 
-it('explains an address book with no usable entry', async () => {
+it('shows an empty state for an address book with no valid entry', async () => {
   await renderImport(
     createFakeAddressBook({ permission: 'granted', entries: [{ id: 'a1' }] }),
   );
@@ -68,7 +68,7 @@ describe('denied access', () => {
     expect(services.linkOpener.openSettings).toHaveBeenCalledTimes(1);
   });
 
-  it('leads to a new contact', async () => {
+  it('navigates to a new contact', async () => {
     const { getPathname } = await renderImport(createDeniedAddressBook());
     await press('button', 'Add by hand');
     expect(getPathname()).toBe('/contact/new');
@@ -106,7 +106,7 @@ describe('limited access', () => {
     expect(screen.getByRole('checkbox', { name: /Ben Carter/ })).toBeChecked();
   });
 
-  it('offers to choose people when no one is shared', async () => {
+  it('offers to choose people when no entry is shared', async () => {
     const addressBook = createFakeAddressBook({ permission: 'limited' });
     jest.spyOn(addressBook, 'list').mockResolvedValueOnce([]);
     await renderImport(addressBook);
@@ -115,7 +115,7 @@ describe('limited access', () => {
     expect(screen.getByRole('checkbox', { name: /Alex Moreno/ })).toBeVisible();
   });
 
-  it('says so when the system picker fails', async () => {
+  it('shows a notice when the system picker fails', async () => {
     await renderImport({
       ...createFakeAddressBook({ permission: 'limited' }),
       extendLimitedAccess: () => Promise.reject(new Error('injected')),

@@ -52,7 +52,7 @@ describe('the list', () => {
     );
   });
 
-  it('disables Import while no one is selected', async () => {
+  it('disables Import while the selection is empty', async () => {
     await renderPicker();
     expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
   });
@@ -76,7 +76,7 @@ describe('Select all', () => {
     expect(screen.queryByRole('checkbox', { checked: true })).toBeNull();
   });
 
-  it('says that it left out a likely duplicate', async () => {
+  it('reports an excluded likely duplicate', async () => {
     await renderPicker([TYPED_OMAR]);
     await press('button', 'Select all');
     expect(screen.getByRole('checkbox', { name: /Omar/ })).not.toBeChecked();
@@ -126,7 +126,7 @@ describe('importing', () => {
     expect(store.getRecords('contacts')).toHaveLength(3);
   });
 
-  it('completes when the sheet closes midway', async () => {
+  it('completes when the sheet closes during the import', async () => {
     const { store, getPathname } = await renderPicker();
     await press('button', 'Select all');
     fireEvent.press(screen.getByRole('button', { name: 'Import 3 people' }));
@@ -145,7 +145,7 @@ describe('importing', () => {
     ).toHaveTextContent('0 of 3 people');
   });
 
-  it('keeps the selection when a limit refuses the import', async () => {
+  it('keeps the selection when the import exceeds a limit', async () => {
     const contacts = buildContacts(999, { pinned: true, z: 1 });
     await renderPicker(contacts);
     await press('button', 'Select all');

@@ -60,7 +60,7 @@ describe('the label board', () => {
   });
 
   it.each(['/label/unknown', '/label/unknown/edit', '/label/unknown/people'])(
-    'explains the missing label at %s',
+    'shows the not-found screen at %s',
     async (url) => {
       await renderApp({ url });
       expect(
@@ -85,7 +85,7 @@ describe("a card's remove button", () => {
     expect(getCardNames()).toEqual(['Dana Ruiz']);
   });
 
-  it('ignores the second tap of a double tap, which lands on the next card', async () => {
+  it('ignores the second tap of a double tap, which hits the next card', async () => {
     await renderBoard(['dana', 'priya']);
     await press('button', 'Take Dana Ruiz off Work');
     await advanceTime(100);
@@ -93,7 +93,7 @@ describe("a card's remove button", () => {
     expect(getCardNames()).toEqual(['Priya Shah']);
   });
 
-  it('removes the next card after a short pause', async () => {
+  it('removes the next card after 400 ms', async () => {
     await renderBoard(['dana', 'priya']);
     await press('button', 'Take Dana Ruiz off Work');
     await advanceTime(400);
@@ -111,7 +111,7 @@ describe('Add people', () => {
     ]);
   });
 
-  it('removes a ticked person with one tap', async () => {
+  it('removes a checked person with one tap', async () => {
     const { store } = await openChecklist(['dana']);
     await press('checkbox', /^Dana Ruiz/);
     expect(store.getRecords('contactLabels')).toEqual([]);

@@ -30,7 +30,7 @@ async function saveName(name: string) {
 }
 
 describe('a new label', () => {
-  it('is stored with its clean name and its colour', async () => {
+  it('is stored with its sanitized name and its colour', async () => {
     const { store } = await openNewLabel([]);
     await press('radio', 'Kraft');
     await saveName('  Book   club ');
@@ -39,7 +39,7 @@ describe('a new label', () => {
     ]);
   });
 
-  it('closes its sheet without a question once saved', async () => {
+  it('closes its sheet without confirmation once saved', async () => {
     const { getPathname } = await openNewLabel();
     await saveName('Book club');
     expect(getPathname()).toBe('/labels');
@@ -74,7 +74,7 @@ describe('a new label', () => {
     ]);
   });
 
-  it('keeps the typed name when the label limit refuses it', async () => {
+  it('keeps the typed name at the label limit', async () => {
     await openNewLabel(buildLabels(200));
     await saveName('Book club');
     expect(
@@ -141,7 +141,7 @@ describe('an existing label', () => {
 });
 
 describe('closing the editor', () => {
-  it('asks nothing when nothing changed', async () => {
+  it('requires no confirmation when nothing changed', async () => {
     const { getPathname } = await openNewLabel();
     await press('button', 'Close');
     expect(getPathname()).toBe('/labels');
@@ -155,7 +155,7 @@ describe('closing the editor', () => {
     expect(screen.getByLabelText('Label name')).toHaveDisplayValue('Book club');
   });
 
-  it('asks again after Keep editing', async () => {
+  it('requires confirmation again after Keep editing', async () => {
     await openNewLabel();
     await typeText('Label name', 'Book club');
     await press('button', 'Close');

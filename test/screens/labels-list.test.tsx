@@ -64,7 +64,7 @@ describe('label suggestions', () => {
     ]);
   });
 
-  it('keeps the others on offer after the first', async () => {
+  it('lists the remaining suggestions after one is created', async () => {
     await renderApp({ url: '/labels' });
     await press('button', 'Add Family');
     expect(getButtonNames(/^Add /)).toEqual([
@@ -76,7 +76,7 @@ describe('label suggestions', () => {
   });
 });
 
-describe('a label strip', () => {
+describe('a label row', () => {
   it('opens its label board', async () => {
     const { getPathname } = await renderLabels();
     await press('button', 'Work, 1 person');
@@ -126,7 +126,7 @@ describe('the order of labels', () => {
 });
 
 describe('deleting a label', () => {
-  it('says that the contacts stay', async () => {
+  it('states that the contacts are kept', async () => {
     await renderLabels();
     await openDeleteDialog();
     expect(screen.getByText(/Your contacts stay/)).toBeOnTheScreen();

@@ -75,7 +75,7 @@ describe('a new memo', () => {
     expect(store.getRecords('memos')).toHaveLength(1);
   });
 
-  it('keeps its text when the memo limit refuses it', async () => {
+  it('keeps its text at the memo limit', async () => {
     const memos = buildMemos(10_000);
     await renderApp({ url: '/memo/new', records: { memos } });
     await typeText('Memo text', 'One more');
@@ -88,7 +88,7 @@ describe('a new memo', () => {
 });
 
 describe('an existing memo', () => {
-  it('opens from its square and shows the saved text there', async () => {
+  it('opens from the grid and shows the saved text there', async () => {
     await renderApp({ url: '/memos', records: { memos: [buildMemo()] } });
     await press('button', 'Buy stamps');
     await typeText('Memo text', 'Buy envelopes');
@@ -96,7 +96,7 @@ describe('an existing memo', () => {
     expect(screen.getByRole('button', { name: 'Buy envelopes' })).toBeVisible();
   });
 
-  it('is deleted without a question about unsaved changes', async () => {
+  it('is deleted without confirmation of unsaved changes', async () => {
     const { store, getPathname } = await renderExistingMemo();
     await typeText('Memo text', 'Changed');
     await press('button', 'Delete memo');
@@ -164,7 +164,7 @@ describe('the linked person', () => {
 });
 
 describe('unsaved text', () => {
-  it('raises a question on Close', async () => {
+  it('requires confirmation on Close', async () => {
     await renderNewMemo();
     await typeText('Memo text', 'Buy stamps');
     await press('button', 'Close');
@@ -173,7 +173,7 @@ describe('unsaved text', () => {
     ).toBeOnTheScreen();
   });
 
-  it('survives termination in the background', async () => {
+  it('persists when the process is terminated in the background', async () => {
     const { setAppState, restart } = await renderNewMemo();
     await typeText('Memo text', 'Buy stamps');
     await setAppState('background');
@@ -181,7 +181,7 @@ describe('unsaved text', () => {
     expect(screen.getByRole('checkbox', { name: 'Buy stamps' })).toBeVisible();
   });
 
-  it('makes one memo when it is saved after the background', async () => {
+  it('creates one memo when it is saved after the background', async () => {
     const { store, setAppState } = await renderNewMemo();
     await typeText('Memo text', 'Buy stamps');
     await setAppState('background');

@@ -73,7 +73,7 @@ describe('the grid', () => {
   });
 });
 
-describe('ticking', () => {
+describe('checking a memo', () => {
   it('stores the memo as done before the animation ends', async () => {
     const { store } = await renderMemos();
     await press('checkbox', 'Buy stamps');
@@ -90,7 +90,7 @@ describe('ticking', () => {
     expect(services.playHaptic).toHaveBeenCalledWith('success');
   });
 
-  it('leaves nothing of the square after the animation', async () => {
+  it('unmounts the memo after the animation', async () => {
     await renderMemos();
     await press('checkbox', 'Buy stamps');
     await advanceTime(ANIMATION_TIMEOUT_MS);
@@ -99,7 +99,7 @@ describe('ticking', () => {
     ).toBeNull();
   });
 
-  it('removes each of several memos ticked in quick succession', async () => {
+  it('removes each of several memos checked during one animation', async () => {
     await renderMemos();
     await press('checkbox', 'Buy stamps');
     await advanceTime(MID_FOLD_MS);
@@ -109,7 +109,7 @@ describe('ticking', () => {
     expect(getCheckboxLabels(false)).toEqual(['Send the plan']);
   });
 
-  it('keeps a memo that is un-ticked in mid-fold', async () => {
+  it('keeps a memo that is unchecked during the fold animation', async () => {
     const { store } = await renderMemos();
     await press('checkbox', 'Buy stamps');
     await advanceTime(MID_FOLD_MS);
@@ -119,7 +119,7 @@ describe('ticking', () => {
     expect(store.getRecords('memos')[0].done).toBe(false);
   });
 
-  it('restores a memo that is un-ticked in the drawer in mid-shrink', async () => {
+  it('restores a memo that is unchecked in the drawer during the shrink animation', async () => {
     await renderMemos();
     await press('button', 'Done (0)');
     await press('checkbox', 'Buy stamps');
@@ -129,7 +129,7 @@ describe('ticking', () => {
     expect(getCheckboxLabels(false)).toContain('Buy stamps');
   });
 
-  it('completes when the tab changes in mid-fold', async () => {
+  it('completes when the tab changes during the fold animation', async () => {
     await renderMemos();
     await press('checkbox', 'Buy stamps');
     await openTab('Labels');
@@ -160,7 +160,7 @@ describe('the Done drawer', () => {
     ]);
   });
 
-  it('returns an un-ticked memo to the grid', async () => {
+  it('returns an unchecked memo to the grid', async () => {
     await renderExpandedDrawer();
     await press('checkbox', 'Return the ladder');
     expect(getCheckboxLabels(false)).toEqual(['Return the ladder']);

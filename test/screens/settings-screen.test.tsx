@@ -43,7 +43,7 @@ describe('appearance', () => {
 });
 
 describe('information', () => {
-  it('says that uninstalling or losing the phone loses the data', async () => {
+  it('states that uninstalling or losing the phone loses the data', async () => {
     await renderApp({ url });
     expect(
       screen.getByText(/uninstall Pinfolk or lose this phone/),
@@ -105,7 +105,7 @@ describe('Erase everything', () => {
     expect(screen.getByText('Everything erased')).toBeOnTheScreen();
   });
 
-  it('says that the data remains when the write fails', async () => {
+  it('reports that the data remains when the write fails', async () => {
     const { store } = await renderConfirmation();
     store.failNextWrite();
     await press('button', 'Erase for good');

@@ -38,7 +38,7 @@ describe('a failed load', () => {
     expect(queryTab('Board')).toBeSelected();
   });
 
-  it('asks for an update when the stored format is newer', async () => {
+  it('shows the update screen when the stored format is newer', async () => {
     await renderWithFailedRead(new UnsupportedFormatError('format version 2'));
     expect(
       screen.getByRole('heading', { name: 'Update Pinfolk to continue' }),
@@ -53,14 +53,14 @@ describe('navigation', () => {
     expect(queryTab('Labels')).toBeSelected();
   });
 
-  it('leads from an unknown link to the Board', async () => {
+  it('navigates from an unknown route to the Board', async () => {
     const { getPathname } = await renderApp({ url: '/unknown' });
     await press('button', 'Go to the board');
     expect(getPathname()).toBe('/');
   });
 });
 
-it('times a notice out across a change of tab', async () => {
+it('dismisses a notice after its timeout, across a tab change', async () => {
   await renderApp({ records: { contacts: [buildPinnedContact()] } });
   await press('button', 'Tidy');
   await advanceTime(5000);

@@ -13,7 +13,7 @@ export function buildOverlappingCards() {
   ];
 }
 
-export const TIDIED_CARDS = [
+export const ARRANGED_CARDS = [
   { name: 'Amara', x: 40, y: 40, tilt: 0 },
   { name: 'ben', x: 230, y: 40, tilt: 0 },
   { name: 'Chloé', x: 420, y: 40, tilt: 0 },
@@ -23,7 +23,7 @@ export const TIDIED_CARDS = [
   { name: 'Zoë', x: 230, y: 190, tilt: 0 },
 ];
 
-export function buildScatteredCards() {
+export function buildUnarrangedCards() {
   return ['Dana', 'Zoë', 'Amara', 'Farah', 'Chloé', 'Émile', 'ben'].map(
     (name, index) =>
       buildPinnedContact({

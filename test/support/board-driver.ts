@@ -31,8 +31,8 @@ function getTransform(element) {
   );
 }
 
-/** Returns where and how a card is drawn now, which can differ from what is stored. */
-export function getDrawnCard(name: string) {
+/** Returns the animated style of a card, which can differ from its stored record. */
+export function getRenderedCard(name: string) {
   const card = queryCard(name)!;
   const { translateX, translateY, rotate, scale } = getTransform(card);
   const { zIndex, opacity } = getAnimatedStyle(card);
@@ -46,7 +46,7 @@ export function getDrawnCard(name: string) {
   };
 }
 
-export function getDrawnViewport(): Viewport {
+export function getRenderedViewport(): Viewport {
   const { translateX, translateY, scale } = getTransform(
     screen.getByTestId('board-canvas'),
   );
@@ -55,8 +55,8 @@ export function getDrawnViewport(): Viewport {
 
 export function getCardScreenPoint(name: string): Point {
   return convertToScreenPoint(
-    getCardCentre(getDrawnCard(name)),
-    getDrawnViewport(),
+    getCardCentre(getRenderedCard(name)),
+    getRenderedViewport(),
     viewportSize,
   );
 }
@@ -82,9 +82,9 @@ async function emitGestureEvent(testId: string, event: object) {
   await advanceTime(32);
 }
 
-/** Puts one finger down at `start`, relative to the viewport. */
+/** Starts a single touch at `start`, relative to the viewport. */
 export async function startTouch(start: Point, testId = 'board-pan') {
-  const restingPointer = {
+  const stationaryPointer = {
     ...start,
     translationX: 0,
     translationY: 0,
@@ -94,14 +94,14 @@ export async function startTouch(start: Point, testId = 'board-pan') {
   let state: State = State.BEGAN;
   const changeState = async (nextState: State) => {
     await emitGestureEvent(testId, {
-      ...restingPointer,
+      ...stationaryPointer,
       oldState: state,
       state: nextState,
     });
     state = nextState;
   };
   await emitGestureEvent(testId, {
-    ...restingPointer,
+    ...stationaryPointer,
     oldState: State.UNDETERMINED,
     state,
   });
@@ -151,7 +151,7 @@ export function longPressCard(name: string) {
   return activateOnCard(name, 'board-long-press');
 }
 
-/** Pinches by `scale` with the fingers' midpoint at `focalPoint`. */
+/** Pinches by `scale` about `focalPoint`. */
 export async function pinchBoard(focalPoint: Point, scale: number) {
   const TOUCHES_MOVE_EVENT_TYPE = 2;
   const allTouches = [-20, 20].map((offset, id) => ({

@@ -5,7 +5,7 @@ import {
 
 const CARD = { id: 'near', x: 100, y: 100, z: 1, tilt: 0 };
 
-it('reads slightly uneven cards as one row', () => {
+it('sorts cards whose y differs by 20 points as one row', () => {
   const cards = [
     { x: 0, y: 140 },
     { x: 200, y: 120 },

@@ -59,7 +59,7 @@ describe('updateContactDetails', () => {
     ['email', 200],
     ['address', 200],
     ['notes', 5000],
-  ])('cuts %s at %i characters', async (field, maxLength) => {
+  ])('truncates %s at %i characters', async (field, maxLength) => {
     const { app } = await loadContacts();
 
     updateContactDetails(app, dana.id, { [field]: 'a'.repeat(maxLength + 1) });

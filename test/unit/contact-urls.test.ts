@@ -23,7 +23,7 @@ describe('getMailUrl', () => {
     '(dana@example.com)',
     'Email: dana@example.com',
     'dana@\u200bexample.com',
-  ])('addresses Dana for %j', (email) => {
+  ])('extracts the address from %j', (email) => {
     expect(getMailUrl(email)).toBe('mailto:dana@example.com');
   });
 
@@ -37,7 +37,7 @@ describe('getMailUrl', () => {
     );
   });
 
-  it('holds no URL delimiter for any text', () => {
+  it('contains no URL delimiter for any text', () => {
     fc.assert(
       fc.property(fc.string(), fc.string({ unit: 'binary' }), (left, right) => {
         expect(getMailUrl(`${left}a${right}\ud83c`) ?? '').not.toMatch(

@@ -23,7 +23,7 @@ describe('describeMatch', () => {
     expect(describeMatch(contact, 'dana').field).toBe('name');
   });
 
-  it('cuts long notes to one line that starts near the match', () => {
+  it('truncates long notes to one line that starts near the match', () => {
     const notes =
       'Met at the harbour festival in June.\nLoves sailing\nand tea';
     expect(describeMatch({ notes }, 'sail').excerpt).toEqual({
@@ -33,7 +33,7 @@ describe('describeMatch', () => {
     });
   });
 
-  it('does not cut an emoji in the leading context', () => {
+  it('does not split an emoji in the leading context', () => {
     const notes = `${'🌻'.repeat(30)}!tea`;
     expect(describeMatch({ notes }, 'tea').excerpt.before).toMatch(/^…🌻+!$/u);
   });

@@ -65,7 +65,7 @@ describe('createSampleRecords', () => {
     expect(counts).toEqual([14, 9, 17, 6, 4, 3]);
   });
 
-  it('sets the birthday of Mum 5 days ahead, across a year boundary', () => {
+  it('sets the birthday of Mum 5 days after today, across a year boundary', () => {
     expect(sampleRecords.contacts.find(({ id }) => id === 'mum')).toMatchObject(
       { birthdayMonth: 1, birthdayDay: 3 },
     );

@@ -21,7 +21,7 @@ describe.each(licenceFileNames)('%s', (fileName) => {
     );
   });
 
-  it('has its licence text in the app, word for word', () => {
+  it('has its licence text in the app, verbatim', () => {
     const expectedText = fileText
       .slice(fileText.indexOf('SIL OPEN FONT LICENSE'))
       .replace(/^-+$/m, '')

@@ -10,7 +10,7 @@ describe('findTopCardAt', () => {
     );
   });
 
-  it('returns undefined on cork', () => {
+  it('returns undefined outside every card', () => {
     expect(findTopCardAt({ x: 99, y: 150 }, [CARD])).toBeUndefined();
   });
 

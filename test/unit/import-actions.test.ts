@@ -151,7 +151,7 @@ describe('a re-import', () => {
 });
 
 describe('Undo of an import', () => {
-  it('keeps a person through Undo who was edited since', async () => {
+  it('keeps a contact that was edited after the import', async () => {
     const { app } = await loadTestApplication();
     await importEntries(app, createEntries(2));
     const [editedId] = app.state.getState().contacts.keys();
@@ -194,7 +194,7 @@ describe('an import that cannot complete', () => {
     ]);
   });
 
-  it('says that the contacts are not saved when the write fails', async () => {
+  it('reports that the contacts are not saved when the write fails', async () => {
     const { app, store } = await loadTestApplication();
     store.failNextWrite();
     await importEntries(app, [DANA_ENTRY]);

@@ -40,7 +40,7 @@ const importInBatches = (app) => importPeople(app, 600, false);
 const importAndPin = (app) => importPeople(app, 250, true);
 
 function transferLabelName(app) {
-  // The first write keeps the queue busy, so both renames go out in one batch.
+  // The first write is still in progress, so both renames are written in one batch.
   updateLabel(app, firstLabel.id, { ...firstLabel, tapeColour: 'grey' });
   updateLabel(app, lastLabel.id, { ...lastLabel, name: 'Renamed' });
   updateLabel(app, firstLabel.id, { ...firstLabel, name: lastLabel.name });

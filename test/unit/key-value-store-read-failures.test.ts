@@ -92,7 +92,7 @@ describe.each([
 ])('a record with %s', (_name, invalidRecord) => {
   const value = serializeRecords([dana, invalidRecord]);
 
-  it('is counted and left out, with the stored value intact', async () => {
+  it('is counted and omitted, with the stored value intact', async () => {
     const { storage, store } = createStoreWithValue(value);
 
     expect(await store.getAll('contacts')).toEqual({

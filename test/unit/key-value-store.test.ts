@@ -46,7 +46,7 @@ describe('format', () => {
     ]);
   });
 
-  it('leaves keys of other owners alone on clear', async () => {
+  it('keeps unrelated keys on clear', async () => {
     const { storage, store } = await createPopulatedStore({
       contacts: buildContacts(101),
     });

@@ -7,15 +7,15 @@ describe('getLabelBoardLayout', () => {
     [296, 2],
     [406, 2],
     [744, 3],
-  ])('divides %i points of cork into %i columns', (corkWidth, columnCount) => {
+  ])('divides %i points of width into %i columns', (corkWidth, columnCount) => {
     expect(getLabelBoardLayout(corkWidth).columnCount).toBe(columnCount);
   });
 
-  it('keeps the text readable on the narrowest phone', () => {
+  it('keeps cardScale at 0.75 or more at a width of 296', () => {
     expect(getLabelBoardLayout(296).cardScale).toBeGreaterThanOrEqual(0.75);
   });
 
-  it('fills the width of the cork exactly', () => {
+  it('fills corkWidth exactly', () => {
     fc.assert(
       fc.property(fc.integer({ min: 296, max: 1400 }), (corkWidth) => {
         const { columnCount, cardWidth, margin } =

@@ -25,7 +25,7 @@ describe('sanitizeLabelName', () => {
     ['a line break', 'Book\r\nclub'],
     ['a control character between spaces', 'Book \0 club'],
     ['directional marks', '\u200eBook club\u200e'],
-  ])('cleans %s', (_, name) => {
+  ])('sanitizes %s', (_, name) => {
     expect(sanitizeLabelName(name)).toBe('Book club');
   });
 

@@ -11,7 +11,7 @@ function getSuggestedNames(labelNames: string[]) {
 }
 
 describe('getLabelSuggestions', () => {
-  it('leaves out a name that a label has in any case', () => {
+  it('omits a name that a label has in any case', () => {
     expect(getSuggestedNames(['WORK', 'follow up'])).toEqual([
       'Family',
       'Friends',

@@ -28,7 +28,7 @@ const getMemo = (app, id) => app.state.getState().memos.get(id);
 
 it.each([
   ['trims text and keeps line breaks', ' Call\r\nDana ', 'Call\nDana'],
-  ['cuts text at 500 characters', 'a'.repeat(501), 'a'.repeat(500)],
+  ['truncates text at 500 characters', 'a'.repeat(501), 'a'.repeat(500)],
   ['keeps the stored text when the new text is blank', ' ', olderMemo.text],
 ])('%s', async (_, text, expectedText) => {
   const app = await loadMemos();
@@ -55,7 +55,7 @@ it('keeps a memo done when it is edited', async () => {
   expect(getMemo(app, olderMemo.id).done).toBe(true);
 });
 
-it('clears doneAt when a memo is unticked', async () => {
+it('clears doneAt when a memo is unchecked', async () => {
   const app = await loadMemos();
   setMemoDone(app, olderMemo.id, true);
 

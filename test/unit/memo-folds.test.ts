@@ -8,24 +8,24 @@ import {
 import { buildMemos } from '@/test/support/record-factories';
 
 const MEMOS = buildMemos(6);
-const tickOrderArbitrary = fc.shuffledSubarray(MEMOS, { minLength: 1 });
+const completionOrderArbitrary = fc.shuffledSubarray(MEMOS, { minLength: 1 });
 
-function tickMemos(tickedMemos: typeof MEMOS) {
-  const folds: MemoFold[] = tickedMemos.map((memo) => ({
+function completeMemos(completedMemos: typeof MEMOS) {
+  const folds: MemoFold[] = completedMemos.map((memo) => ({
     memo,
     origin: { x: 0, y: 0 },
     gridIndex: MEMOS.indexOf(memo),
   }));
   return {
     folds,
-    openMemos: MEMOS.filter((memo) => !tickedMemos.includes(memo)),
+    openMemos: MEMOS.filter((memo) => !completedMemos.includes(memo)),
   };
 }
 
-it('keeps every memo in its cell while corners fold', () => {
+it('keeps every memo in its cell during the fold animations', () => {
   fc.assert(
-    fc.property(tickOrderArbitrary, (tickedMemos) => {
-      const { folds, openMemos } = tickMemos(tickedMemos);
+    fc.property(completionOrderArbitrary, (completedMemos) => {
+      const { folds, openMemos } = completeMemos(completedMemos);
       expect(getGridMemos(openMemos, folds)).toEqual(MEMOS);
     }),
   );
@@ -33,9 +33,9 @@ it('keeps every memo in its cell while corners fold', () => {
 
 it('keeps the order of the other memos when one cell is released', () => {
   fc.assert(
-    fc.property(tickOrderArbitrary, (tickedMemos) => {
-      const { folds, openMemos } = tickMemos(tickedMemos);
-      const releasedId = tickedMemos[0].id;
+    fc.property(completionOrderArbitrary, (completedMemos) => {
+      const { folds, openMemos } = completeMemos(completedMemos);
+      const releasedId = completedMemos[0].id;
       expect(
         getGridMemos(openMemos, releaseGridCell(folds, releasedId)),
       ).toEqual(MEMOS.filter(({ id }) => id !== releasedId));
@@ -44,6 +44,6 @@ it('keeps the order of the other memos when one cell is released', () => {
 });
 
 it('ignores the release of a memo that has no fold', () => {
-  const { folds } = tickMemos([MEMOS[2]]);
+  const { folds } = completeMemos([MEMOS[2]]);
   expect(releaseGridCell(folds, MEMOS[0].id)).toBe(folds);
 });

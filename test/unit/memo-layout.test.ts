@@ -17,7 +17,7 @@ describe('getMemoLayout', () => {
     });
   });
 
-  it('grows taller to keep three lines at the largest font size', () => {
+  it('increases its height to keep three lines at the largest font size', () => {
     expect(getMemoLayout(320, 48)).toEqual({
       width: 132,
       height: 212,
@@ -53,7 +53,7 @@ describe('getMemoPosition', () => {
 });
 
 describe('getMemoTilt', () => {
-  it('is slight and never zero', () => {
+  it('has a magnitude between 0 and 2 degrees, exclusive', () => {
     fc.assert(
       fc.property(fc.uuid(), (id) => {
         expect(Math.abs(getMemoTilt(id))).toBeGreaterThan(0);

@@ -45,7 +45,7 @@ const stepArbitrary = fc.record({
   microtaskCount: fc.constantFrom(0, 5, 20, 200),
 });
 
-/** One process, from launch to termination. Without a `writeLimit`, no write is cut off. */
+/** One process, from launch to termination. Without a `writeLimit`, no write is interrupted. */
 const processArbitrary = fc.record({
   steps: fc.array(stepArbitrary, { minLength: 1, maxLength: 12, size: 'max' }),
   writeLimit: fc.option(fc.nat(15), { freq: 2, nil: undefined }),

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { getRenderWindow } from '@/lib/board/render-window';
 import { getVisibleRectangle } from '@/lib/board/viewport';
 
-it('renders a window that contains the visible rectangle', () => {
+it('returns a window that contains the visible rectangle', () => {
   const size = { width: 366, height: 640 };
   const offset = fc.integer({ min: -2000, max: 2000 });
   const scale = fc.double({ min: 0.5, max: 2, noNaN: true });

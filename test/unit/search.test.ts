@@ -57,7 +57,7 @@ describe('text search', () => {
     'dana  ruiz',
     'dana\u00a0ruiz',
     '\u200edana\truiz\n',
-  ])('treats %j as clean input', (query) => {
+  ])('normalizes the whitespace of %j', (query) => {
     expect(isFound({ name: 'Dana Ruiz' }, query)).toBe(true);
   });
 

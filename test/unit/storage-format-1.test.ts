@@ -2,7 +2,7 @@ import { createKeyValueStore } from '@/lib/storage/key-value-store';
 import storedValues from '@/test/fixtures/storage-format-1.json';
 import { createAsyncStorageDouble } from '@/test/support/async-storage-double';
 
-// The fixture stands for data already on users' phones. Never regenerate it.
+// The fixture represents data that released versions have stored. Never regenerate it.
 const store = createKeyValueStore(createAsyncStorageDouble(storedValues));
 
 it.each([

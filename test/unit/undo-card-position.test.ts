@@ -42,7 +42,7 @@ it('resets z to 0 when a first pin is undone after a re-pin', async () => {
   expect(getContact(app, dana.id)).toMatchObject({ pinned: false, z: 0 });
 });
 
-it('keeps a later z when the undone action did not place the card', async () => {
+it('keeps a later z when the undone action did not position the card', async () => {
   const dana = buildPinnedContact();
   const { app } = await loadTestApplication({ contacts: [dana] });
   setContactsColour(app, [dana.id], 'mint', { hasToast: true });

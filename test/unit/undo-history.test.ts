@@ -30,7 +30,7 @@ async function loadBoard() {
   return (await loadTestApplication({ contacts })).app;
 }
 
-it('steps back through the last 20 actions and no further', async () => {
+it('reverts at most the last 20 actions', async () => {
   const app = await loadBoard();
   for (let x = 1; x <= 25; x += 1) moveCard(app, dana.id, { x, y: 0 });
 

@@ -73,7 +73,7 @@ it('keeps the Undo toast when a deletion is repeated', async () => {
   expect(getToastMessages(app)).toEqual(['Dana Ruiz deleted']);
 });
 
-it('refuses to restore a label whose name has been taken', async () => {
+it('refuses to restore a label whose name is in use', async () => {
   const app = await loadLinkedRecords();
   deleteLabel(app, label.id);
   createLabel(app, { name: 'WORK', tapeColour: 'grey' });

@@ -36,7 +36,7 @@ const LONG_TEXT_CONTACTS = [
   }),
 );
 
-function searchFor(query: string): ScreenState['prepare'] {
+function createSearchStep(query: string): ScreenState['prepare'] {
   return async ({ app, page }) => {
     await app.tapButton('Find on board');
     await page.getByRole('textbox', { name: 'Find on board' }).fill(query);
@@ -80,13 +80,13 @@ export const BOARD_STATES: ScreenState[] = [
   {
     name: 'board-search',
     scenario: 'sample',
-    prepare: searchFor('an'),
+    prepare: createSearchStep('an'),
     settleTimeMs: 1600,
   },
   {
     name: 'board-search-no-match',
     scenario: 'sample',
-    prepare: searchFor('zzz'),
+    prepare: createSearchStep('zzz'),
   },
   {
     name: 'board-no-card-in-view',

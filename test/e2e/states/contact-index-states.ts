@@ -62,7 +62,7 @@ const SELECT_TWO = [
   createTapStep('checkbox', /^Amara Okafor/),
   createTapStep('checkbox', /^Åsa Berg/),
 ];
-const holdRail: Step = async ({ page, touch }) =>
+const startRailTouch: Step = async ({ page, touch }) =>
   touch.start(await getCentre(page.getByRole('slider')));
 
 export const CONTACT_INDEX_STATES: ScreenState[] = [
@@ -72,8 +72,8 @@ export const CONTACT_INDEX_STATES: ScreenState[] = [
   createState('scrolled', SAMPLE, ({ touch }) =>
     touch.drag({ x: 150, y: 480 }, { x: 150, y: 230 }),
   ),
-  createState('rail', SAMPLE, holdRail),
-  createState('large', { scenario: 'large' }, holdRail),
+  createState('rail', SAMPLE, startRailTouch),
+  createState('large', { scenario: 'large' }, startRailTouch),
   createState('menu', SAMPLE, openMenu),
   createState('pinned', SAMPLE, createTapStep('switch', 'Pin Åsa Berg')),
   createState('search', SAMPLE, toggleUnpinned, createSearchStep('sail')),

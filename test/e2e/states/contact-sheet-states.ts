@@ -17,7 +17,7 @@ function getLaunchOptions(fields: Partial<Contact>) {
   };
 }
 
-const LONGEST_TEXT = getLaunchOptions({
+const MAX_LENGTH_TEXT = getLaunchOptions({
   name: 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Santísima Trinidad Junior',
   role: 'Deputy head of conservation and historic buildings',
   phone: '+44 (0)20 7946 0958 ext. 212',
@@ -36,10 +36,10 @@ const scrollToEnd: ScreenState['prepare'] = ({ page }) =>
 export const CONTACT_SHEET_STATES: ScreenState[] = [
   { name: 'sheet-full', ...SAMPLE_SHEET },
   { name: 'sheet-new', ...NEW_SHEET },
-  { name: 'sheet-longest-text', ...LONGEST_TEXT },
+  { name: 'sheet-longest-text', ...MAX_LENGTH_TEXT },
   {
     name: 'sheet-longest-notes',
-    ...LONGEST_TEXT,
+    ...MAX_LENGTH_TEXT,
     async prepare(fixtures) {
       await scrollToEnd(fixtures);
       await fixtures.page

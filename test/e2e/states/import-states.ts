@@ -9,7 +9,7 @@ async function selectPeople(page: Page, names: string[]) {
   for (const name of names) await page.getByRole('checkbox', { name }).tap();
 }
 
-const importEveryone: ScreenState['prepare'] = async ({ app }) => {
+const importAllEntries: ScreenState['prepare'] = async ({ app }) => {
   await app.tapButton('Select all');
   await app.tapButton(/^Import \d/);
 };
@@ -48,20 +48,20 @@ export const IMPORT_STATES: ScreenState[] = [
     name: 'import-skip-or-update',
     path,
     scenario: 'sample',
-    prepare: importEveryone,
+    prepare: importAllEntries,
   },
   {
     name: 'import-progress',
     path,
     scenario: 'write-pending',
-    prepare: importEveryone,
+    prepare: importAllEntries,
   },
-  { name: 'import-result', path, prepare: importEveryone },
+  { name: 'import-result', path, prepare: importAllEntries },
   {
     name: 'import-write-failure',
     path,
     scenario: 'write-failure',
-    prepare: importEveryone,
+    prepare: importAllEntries,
   },
   {
     name: 'import-pinned-limit',
@@ -73,7 +73,7 @@ export const IMPORT_STATES: ScreenState[] = [
     },
     prepare: async (fixtures) => {
       await fixtures.page.getByRole('switch').tap();
-      await importEveryone(fixtures);
+      await importAllEntries(fixtures);
     },
   },
   { name: 'import-loading', path, scenario: 'address-book-pending' },

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { ScreenState } from '@/test/e2e/states/screen-state';
 import { buildContact, buildMemo } from '@/test/support/record-factories';
 
-const LONGEST_TEXT = 'Ask the harbour office about the winter mooring, '
+const MAX_LENGTH_TEXT = 'Ask the harbour office about the winter mooring, '
   .repeat(11)
   .slice(0, 500);
 const LONG_NAME_CONTACT = buildContact({
@@ -12,7 +12,7 @@ const LONG_NAME_CONTACT = buildContact({
 const CJK_CONTACT = buildContact({ name: '山田 花子' });
 const ARABIC_CONTACT = buildContact({ name: 'ليلى حداد' });
 
-const UNUSUAL_MEMOS = [
+const EDGE_CASE_MEMOS = [
   buildMemo({ text: 'W'.repeat(80), colour: 'lilac' }),
   buildMemo({
     text: 'Eggs\nMilk\nFlour\nButter\nSugar\nLemons',
@@ -30,17 +30,17 @@ const UNUSUAL_MEMOS = [
   }),
   buildMemo({
     id: 'longest',
-    text: LONGEST_TEXT,
+    text: MAX_LENGTH_TEXT,
     contactId: LONG_NAME_CONTACT.id,
   }),
 ];
-const UNUSUAL_RECORDS = {
+const EDGE_CASE_RECORDS = {
   contacts: [LONG_NAME_CONTACT, CJK_CONTACT, ARABIC_CONTACT],
-  memos: UNUSUAL_MEMOS,
+  memos: EDGE_CASE_MEMOS,
 };
 const DONE_RECORDS = {
-  ...UNUSUAL_RECORDS,
-  memos: UNUSUAL_MEMOS.map((memo) => ({
+  ...EDGE_CASE_RECORDS,
+  memos: EDGE_CASE_MEMOS.map((memo) => ({
     ...memo,
     done: true,
     doneAt: memo.createdAt,
@@ -50,8 +50,8 @@ const DONE_RECORDS = {
 const SAMPLE_GRID = { path: '/memos', scenario: 'sample' };
 const SAMPLE_EDITOR = { path: '/memo/floor-plan', scenario: 'sample' };
 
-/** Ticks a memo and stops its animation after `elapsedMs`. */
-async function freezeFold(page: Page, elapsedMs: number) {
+/** Checks a memo and pauses its animation after `elapsedMs`. */
+async function pauseFoldAnimation(page: Page, elapsedMs: number) {
   await page.clock.install();
   await page.clock.pauseAt(Date.now() + 60_000);
   await page
@@ -68,16 +68,16 @@ async function freezeFold(page: Page, elapsedMs: number) {
 export const MEMOS_STATES: ScreenState[] = [
   { name: 'memos-empty', path: '/memos' },
   { name: 'memos-grid', ...SAMPLE_GRID },
-  { name: 'memos-unusual-text', path: '/memos', records: UNUSUAL_RECORDS },
+  { name: 'memos-unusual-text', path: '/memos', records: EDGE_CASE_RECORDS },
   {
     name: 'memos-mid-fold',
     ...SAMPLE_GRID,
-    prepare: ({ page }) => freezeFold(page, 150),
+    prepare: ({ page }) => pauseFoldAnimation(page, 150),
   },
   {
     name: 'memos-mid-shrink',
     ...SAMPLE_GRID,
-    prepare: ({ page }) => freezeFold(page, 370),
+    prepare: ({ page }) => pauseFoldAnimation(page, 370),
   },
   { name: 'memos-all-done', path: '/memos', records: DONE_RECORDS },
   {
@@ -110,7 +110,7 @@ export const MEMOS_STATES: ScreenState[] = [
   {
     name: 'memos-editor-longest',
     path: '/memo/longest',
-    records: UNUSUAL_RECORDS,
+    records: EDGE_CASE_RECORDS,
   },
   {
     name: 'memos-editor-discard',

@@ -13,7 +13,7 @@ interface StateFixtures {
 export interface ScreenState extends LaunchOptions {
   /** The screenshot's file name, without its extension. */
   name: string;
-  /** Brings the launched app into the state. */
+  /** Performs the interactions that produce the state. */
   prepare?: (fixtures: StateFixtures) => Promise<unknown>;
   /** Time for animations to end after `prepare`. */
   settleTimeMs?: number;

@@ -13,7 +13,7 @@ export async function getCentre(locator: Locator): Promise<Point> {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
-/** Sends real touch events through the DevTools protocol, one point for each finger. */
+/** Sends real touch events through the DevTools protocol, one point for each pointer. */
 export function createTouchDriver(page: Page, session: CDPSession) {
   let currentPoints: Point[] = [];
 
@@ -29,7 +29,7 @@ export function createTouchDriver(page: Page, session: CDPSession) {
   }
 
   const driver = {
-    /** Puts one more finger down. */
+    /** Adds a touch point. */
     start: (point: Point) => dispatch('touchStart', [...currentPoints, point]),
     async move(targets: Point[], stepCount = MOVE_STEP_COUNT) {
       const origins = currentPoints;
@@ -44,7 +44,7 @@ export function createTouchDriver(page: Page, session: CDPSession) {
         );
       }
     },
-    /** Lifts every finger. */
+    /** Ends every touch. */
     end: () => dispatch('touchEnd', []),
     async drag(from: Point, to: Point) {
       await driver.start(from);
