@@ -142,7 +142,7 @@ describe('the linked person', () => {
     const { store } = await renderExistingMemo();
     await press('button', 'Unlink Dana Ruiz');
     await press('button', 'Save');
-    expect(store.getRecords('memos')[0].contactId).toBeUndefined();
+    expect(store.getRecords('memos')[0]!.contactId).toBeUndefined();
   });
 
   it('has an empty state when there are no contacts', async () => {

@@ -116,7 +116,7 @@ describe('checking a memo', () => {
     await press('checkbox', 'Buy stamps');
     await advanceTime(ANIMATION_TIMEOUT_MS);
     expect(getCheckboxLabels(false)).toContain('Buy stamps');
-    expect(store.getRecords('memos')[0].done).toBe(false);
+    expect(store.getRecords('memos')[0]!.done).toBe(false);
   });
 
   it('restores a memo that is unchecked in the drawer during the shrink animation', async () => {

@@ -4,6 +4,7 @@ import {
   BUILD_SLICE_SIZE,
   createContactDirectory,
 } from '@/lib/contacts/contact-directory';
+import type { Contact } from '@/lib/contacts/contact-schema';
 import { searchEntries } from '@/lib/search/search-entries';
 import { localeArbitrary, nameArbitrary } from '@/test/support/name-arbitrary';
 import { buildContact } from '@/test/support/record-factories';
@@ -20,7 +21,11 @@ function createContacts() {
 }
 
 function updateContact(contacts, id, changes) {
-  return new Map(contacts).set(id, { ...contacts.get(id), id, ...changes });
+  return new Map<string, Contact>(contacts).set(id, {
+    ...contacts.get(id),
+    id,
+    ...changes,
+  });
 }
 
 function buildEntries(contacts, locale = 'en') {

@@ -10,6 +10,10 @@ const GENERATOR_OPTIONS = { seed: 1, contactCount: 500, pinnedCount: 50 };
 const sampleRecords = createSampleRecords(new Date(2026, 11, 29, 12));
 const generatedRecords = generateRecords(GENERATOR_OPTIONS);
 
+function getRecordIds(collection, records) {
+  return records.map(COLLECTIONS[collection].getId);
+}
+
 describe.each([
   ['sample records', sampleRecords],
   ['generated records', generatedRecords],
@@ -23,7 +27,7 @@ describe.each([
   });
 
   it.each(COLLECTION_NAMES)('has unique ids in %s', (collection) => {
-    const ids = records[collection].map(COLLECTIONS[collection].getId);
+    const ids = getRecordIds(collection, records[collection]);
 
     expect(new Set(ids).size).toBe(ids.length);
   });

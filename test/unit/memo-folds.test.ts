@@ -35,7 +35,7 @@ it('keeps the order of the other memos when one cell is released', () => {
   fc.assert(
     fc.property(completionOrderArbitrary, (completedMemos) => {
       const { folds, openMemos } = completeMemos(completedMemos);
-      const releasedId = completedMemos[0].id;
+      const releasedId = completedMemos[0]!.id;
       expect(
         getGridMemos(openMemos, releaseGridCell(folds, releasedId)),
       ).toEqual(MEMOS.filter(({ id }) => id !== releasedId));
@@ -44,6 +44,6 @@ it('keeps the order of the other memos when one cell is released', () => {
 });
 
 it('ignores the release of a memo that has no fold', () => {
-  const { folds } = completeMemos([MEMOS[2]]);
-  expect(releaseGridCell(folds, MEMOS[0].id)).toBe(folds);
+  const { folds } = completeMemos([MEMOS[2]!]);
+  expect(releaseGridCell(folds, MEMOS[0]!.id)).toBe(folds);
 });

@@ -107,7 +107,9 @@ describe('sections', () => {
     fc.assert(
       fc.property(localeArbitrary, fc.array(nameArbitrary), (locale, names) => {
         const { rows } = createSectionRows(getEntries(locale, names));
-        const listedIds = rows.flatMap((row) => row.id ?? []);
+        const listedIds = rows.flatMap((row) =>
+          row.type === 'contact' ? [row.id] : [],
+        );
         const expectedIds = createRecords(names).map(({ id }) => id);
         expect(listedIds.sort()).toEqual(expectedIds.sort());
       }),
