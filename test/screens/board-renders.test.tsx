@@ -1,7 +1,7 @@
 import {
   dragCard,
   getCardScreenPoint,
-  getDrawnCard,
+  getRenderedCard,
   startTouch,
 } from '@/test/support/board-driver';
 import { buildPinnedContact } from '@/test/support/record-factories';
@@ -25,7 +25,7 @@ it('commits no render while a card is dragged', async () => {
   await touch.move({ x: 9, y: 9 });
   await touch.move({ x: 36, y: 54 });
 
-  expect(getDrawnCard('Dana Ruiz')).toMatchObject({ x: 940, y: 1460 });
+  expect(getRenderedCard('Dana Ruiz')).toMatchObject({ x: 940, y: 1460 });
   expect(onCommit).not.toHaveBeenCalled();
 });
 
