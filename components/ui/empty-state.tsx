@@ -1,6 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Paper } from '@/components/ui/paper';
@@ -8,6 +13,9 @@ import { PinHead } from '@/components/ui/pin-head';
 import { Text } from '@/components/ui/text';
 import { useKeyboardHeight } from '@/components/ui/use-keyboard-height';
 import type { PaperColour } from '@/lib/contacts/paper-colour';
+
+/** Below this height, a full-size illustration pushes the buttons out of view. */
+const SHORT_WINDOW_HEIGHT = 640;
 
 interface EmptyStateProps {
   /** Drawn on a pinned card above the title. */
@@ -29,6 +37,7 @@ export function EmptyState({
 }: EmptyStateProps) {
   // Above a keyboard there is room for the text only.
   const isKeyboardOpen = useKeyboardHeight() > 0;
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
 
   return (
     <ScrollView
@@ -40,10 +49,22 @@ export function EmptyState({
       ]}
     >
       {icon && !isKeyboardOpen && (
-        <Paper colour={colour} tilt={-5} style={styles.illustration}>
+        <Paper
+          colour={colour}
+          tilt={-5}
+          style={[
+            styles.illustration,
+            isShortWindow && styles.smallIllustration,
+          ]}
+        >
           <PinHead colour={colour} />
           <View>
-            <Icon icon={icon} size={42} strokeWidth={1.6} colour="onPaper" />
+            <Icon
+              icon={icon}
+              size={isShortWindow ? 28 : 42}
+              strokeWidth={1.6}
+              colour="onPaper"
+            />
           </View>
         </Paper>
       )}
@@ -65,7 +86,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 8,
     padding: 24,
-    paddingBottom: 56,
+    paddingTop: 12,
+    paddingBottom: 44,
   },
   topAligned: { justifyContent: 'flex-start' },
   illustration: {
@@ -76,6 +98,7 @@ const styles = StyleSheet.create({
     marginBottom: 20,
     paddingTop: 14,
   },
+  smallIllustration: { width: 88, height: 74, marginBottom: 4, paddingTop: 16 },
   text: { maxWidth: 330, textAlign: 'center' },
   buttons: { width: '100%', maxWidth: 250, gap: 12, marginTop: 16 },
 });

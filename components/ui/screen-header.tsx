@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: 10,
   },
-  subtitle: { marginTop: -6 },
+  subtitle: { marginTop: -8, marginBottom: 6 },
 });

@@ -17,6 +17,7 @@ import {
   SHADOWS,
 } from '@/lib/theme/metrics';
 import { createThemedStyles } from '@/lib/theme/theme';
+import { MAX_COMPACT_FONT_SCALE } from '@/lib/theme/typography';
 
 const FADE_IN = FadeIn.duration(160).reduceMotion(ReduceMotion.Never);
 
@@ -42,7 +43,11 @@ function ToastView({ toast }: { toast: Toast }) {
             action.onPress();
           }}
         >
-          <Text variant="bodyStrong" colour="toastAction">
+          <Text
+            variant="bodyStrong"
+            colour="toastAction"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {action.title}
           </Text>
         </Touchable>
