@@ -14,7 +14,7 @@ import { useMountedCards } from '@/components/board/use-mounted-cards';
 import { CorkTexture } from '@/components/ui/cork-texture';
 import { useNavigator } from '@/components/ui/use-navigator';
 import { CANVAS_HEIGHT, CANVAS_WIDTH } from '@/lib/board/geometry';
-import { useAppState } from '@/lib/state/application-context';
+import { useApplicationState } from '@/lib/state/application-context';
 import { selectPinnedContacts } from '@/lib/state/selectors';
 
 /** Reanimated's advised limit of simultaneously animated views on low-end Android. */
@@ -38,10 +38,10 @@ export function BoardCanvas({
   const drag = useSharedValue<CardDrag | undefined>(undefined);
   const mountedCards = useMountedCards(animatedViewport, drag);
   const pulsedContactId = usePulsedContactId();
-  const isAnimated = useAppState(
+  const isAnimated = useApplicationState(
     (state) => selectPinnedContacts(state).length <= MAX_ANIMATED_CARD_COUNT,
   );
-  const hasCards = useAppState(
+  const hasCards = useApplicationState(
     (state) => selectPinnedContacts(state).length > 0,
   );
   const gesture = useBoardGesture({

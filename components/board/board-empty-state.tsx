@@ -7,13 +7,13 @@ import { Paper } from '@/components/ui/paper';
 import { PinHead } from '@/components/ui/pin-head';
 import { Text } from '@/components/ui/text';
 import { useNavigator } from '@/components/ui/use-navigator';
-import { useAppState } from '@/lib/state/application-context';
+import { useApplicationState } from '@/lib/state/application-context';
 import { SHADOWS } from '@/lib/theme/metrics';
 import { MAX_COMPACT_FONT_SCALE } from '@/lib/theme/typography';
 
 export function BoardEmptyState() {
   const { openNewContact, openImport } = useNavigator();
-  const hasContacts = useAppState((state) => state.contacts.size > 0);
+  const hasContacts = useApplicationState((state) => state.contacts.size > 0);
   return (
     <ScrollView
       alwaysBounceVertical={false}

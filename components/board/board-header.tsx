@@ -7,16 +7,21 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { undoLastBoardAction } from '@/lib/state/actions/board-actions';
 import { setBoardLocked } from '@/lib/state/actions/settings-actions';
-import { useApplication, useAppState } from '@/lib/state/application-context';
+import {
+  useApplication,
+  useApplicationState,
+} from '@/lib/state/application-context';
 import { selectPinnedContacts } from '@/lib/state/selectors';
 import { showNotice } from '@/lib/state/toasts';
 import { formatNumber } from '@/lib/text/format-count';
 
 export function BoardHeader({ onOpenSearch }: { onOpenSearch: () => void }) {
   const app = useApplication();
-  const cardCount = useAppState((state) => selectPinnedContacts(state).length);
-  const canUndo = useAppState((state) => state.undoHistory.length > 0);
-  const isLocked = useAppState((state) => state.settings.isBoardLocked);
+  const cardCount = useApplicationState(
+    (state) => selectPinnedContacts(state).length,
+  );
+  const canUndo = useApplicationState((state) => state.undoHistory.length > 0);
+  const isLocked = useApplicationState((state) => state.settings.isBoardLocked);
   const hasCards = cardCount > 0;
 
   function toggleLock() {

@@ -11,7 +11,10 @@ import {
 import { clampNumber } from '@/lib/board/geometry';
 import { getViewportCentre } from '@/lib/board/viewport';
 import { centreViewportOnCard } from '@/lib/state/actions/viewport-actions';
-import { useApplication, useAppState } from '@/lib/state/application-context';
+import {
+  useApplication,
+  useApplicationState,
+} from '@/lib/state/application-context';
 import {
   selectIsAnyCardVisible,
   selectPinnedContacts,
@@ -24,7 +27,7 @@ const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** Shows a way back to the nearest card while none is in view. */
 export function BackToCardsButton() {
   const app = useApplication();
-  const isAnyCardVisible = useAppState((state) =>
+  const isAnyCardVisible = useApplicationState((state) =>
     selectIsAnyCardVisible(state, selectPinnedContacts(state)),
   );
   if (isAnyCardVisible) return null;
@@ -57,7 +60,9 @@ export function BackToCardsButton() {
  */
 export function BoardPositionControl() {
   const app = useApplication();
-  const cardCount = useAppState((state) => selectPinnedContacts(state).length);
+  const cardCount = useApplicationState(
+    (state) => selectPinnedContacts(state).length,
+  );
   const [current, setCurrent] = useState({
     index: -1,
     text: 'Adjust to move between cards',

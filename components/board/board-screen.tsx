@@ -26,7 +26,10 @@ import { useBoardSearch } from '@/components/board/use-board-search';
 import { FRAME_WIDTH, FramedScreen } from '@/components/ui/framed-screen';
 import type { Point } from '@/lib/board/geometry';
 import { setViewportSize } from '@/lib/state/actions/viewport-actions';
-import { useApplication, useAppState } from '@/lib/state/application-context';
+import {
+  useApplication,
+  useApplicationState,
+} from '@/lib/state/application-context';
 import { selectPinnedContacts } from '@/lib/state/selectors';
 
 export function BoardScreen() {
@@ -34,14 +37,14 @@ export function BoardScreen() {
   const viewportControl = useAnimatedViewport();
   const viewportRef = useRef<View>(null);
   const search = useBoardSearch();
-  const hasCards = useAppState(
+  const hasCards = useApplicationState(
     (state) => selectPinnedContacts(state).length > 0,
   );
   const [menu, setMenu] = useState<{
     contactId: string;
     viewportOrigin: Point;
   }>();
-  const menuContact = useAppState(
+  const menuContact = useApplicationState(
     (state) => menu && state.contacts.get(menu.contactId),
   );
 

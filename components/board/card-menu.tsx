@@ -14,7 +14,10 @@ import { PAPER_COLOURS } from '@/lib/contacts/paper-colour';
 import { resetCardTilt } from '@/lib/state/actions/board-actions';
 import { setContactsColour } from '@/lib/state/actions/contact-actions';
 import { unpinContacts } from '@/lib/state/actions/pin-actions';
-import { useApplication, useAppState } from '@/lib/state/application-context';
+import {
+  useApplication,
+  useApplicationState,
+} from '@/lib/state/application-context';
 import { selectViewport } from '@/lib/state/selectors';
 
 interface CardMenuProps {
@@ -31,8 +34,8 @@ export function CardMenu({
 }: CardMenuProps) {
   const app = useApplication();
   const badges = useCardBadges(contact);
-  const viewport = useAppState(useShallow(selectViewport));
-  const viewportSize = useAppState((state) => state.viewportSize);
+  const viewport = useApplicationState(useShallow(selectViewport));
+  const viewportSize = useApplicationState((state) => state.viewportSize);
   const { scale } = viewport;
   const { x, y } = convertToScreenPoint(contact, viewport, viewportSize);
 

@@ -26,7 +26,7 @@ import {
 } from '@/lib/board/geometry';
 import { centreViewport, getVisibleRectangle } from '@/lib/board/viewport';
 import { PAPER_COLOURS } from '@/lib/contacts/paper-colour';
-import { useAppState } from '@/lib/state/application-context';
+import { useApplicationState } from '@/lib/state/application-context';
 import { selectPinnedContacts } from '@/lib/state/selectors';
 import { MATERIAL_COLOURS, PAPER_PALETTES } from '@/lib/theme/colours';
 import { SHADOWS } from '@/lib/theme/metrics';
@@ -43,7 +43,7 @@ const HIDE_DELAY_MS = 2000;
 const FADE_TIMING = { duration: 250, reduceMotion: ReduceMotion.Never };
 
 function CardMarkers() {
-  const cards = useAppState(selectPinnedContacts);
+  const cards = useApplicationState(selectPinnedContacts);
   return (
     <Svg {...MAP_SIZE} viewBox={`0 0 ${CANVAS_WIDTH} ${CANVAS_HEIGHT}`}>
       {PAPER_COLOURS.map((colour) => (
@@ -93,7 +93,7 @@ function createMinimapGesture({
 export function Minimap(control: ViewportControl) {
   const { animatedViewport } = control;
   const opacity = useSharedValue(0);
-  const toastCount = useAppState((state) => state.toasts.length);
+  const toastCount = useApplicationState((state) => state.toasts.length);
 
   useAnimatedReaction(
     () => readViewport(animatedViewport),

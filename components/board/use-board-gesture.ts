@@ -13,7 +13,10 @@ import {
 import { scrollAtEdge, type CardDrag } from '@/components/board/card-drag';
 import type { CardGeometry } from '@/lib/board/hit-test';
 import { moveCard } from '@/lib/state/actions/board-actions';
-import { useApplication, useAppState } from '@/lib/state/application-context';
+import {
+  useApplication,
+  useApplicationState,
+} from '@/lib/state/application-context';
 
 interface UseBoardGestureOptions extends ViewportControl {
   drag: SharedValue<CardDrag | undefined>;
@@ -32,7 +35,7 @@ export function useBoardGesture({
 }: UseBoardGestureOptions) {
   const { drag, animatedViewport } = options;
   const app = useApplication();
-  const isLocked = useAppState((state) => state.settings.isBoardLocked);
+  const isLocked = useApplicationState((state) => state.settings.isBoardLocked);
   const touch = useSharedValue<TouchState>({
     mode: 'pan',
     startPoint: { x: 0, y: 0 },

@@ -4,8 +4,11 @@ import { useShallow } from 'zustand/react/shallow';
 import { useSearchQuery } from '@/components/person-list/use-search-query';
 import { searchEntries } from '@/lib/search/search-entries';
 import { focusCard } from '@/lib/state/actions/viewport-actions';
-import type { AppState } from '@/lib/state/app-state';
-import { useApplication, useAppState } from '@/lib/state/application-context';
+import type { ApplicationState } from '@/lib/state/application-state';
+import {
+  useApplication,
+  useApplicationState,
+} from '@/lib/state/application-context';
 import { selectPinnedContacts } from '@/lib/state/selectors';
 
 /** Searches the pinned cards and keeps the viewport on the current match. */
@@ -18,7 +21,7 @@ export function useBoardSearch() {
   }>();
   const { text, setText, query } = useSearchQuery();
 
-  const matchIds = useAppState(
+  const matchIds = useApplicationState(
     useShallow(({ contacts }) =>
       query === ''
         ? undefined
@@ -46,7 +49,7 @@ export function useBoardSearch() {
 
   // The search would dim a card that was just pinned or asked for from another screen.
   const closeIfOutdated = useEffectEvent(
-    (state: AppState, previousState: AppState) => {
+    (state: ApplicationState, previousState: ApplicationState) => {
       const cardCount = selectPinnedContacts(state).length;
       const { pulsedContactId } = state;
       const isOtherCardPulsed =

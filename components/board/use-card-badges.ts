@@ -4,7 +4,7 @@ import { getContactSubtitle } from '@/lib/contacts/contact-details';
 import type { Contact } from '@/lib/contacts/contact-schema';
 import { isBirthdayUpcoming } from '@/lib/contacts/next-birthday';
 import type { Label } from '@/lib/labels/label-schema';
-import { useAppState } from '@/lib/state/application-context';
+import { useApplicationState } from '@/lib/state/application-context';
 import { selectContactLabels, selectContactMemos } from '@/lib/state/selectors';
 import { formatCount } from '@/lib/text/format-count';
 
@@ -15,14 +15,14 @@ export interface CardBadges {
 }
 
 export function useCardBadges(contact: Contact): CardBadges {
-  const labels = useAppState(
+  const labels = useApplicationState(
     useShallow((state) => selectContactLabels(state, contact.id)),
   );
-  const openMemoCount = useAppState(
+  const openMemoCount = useApplicationState(
     (state) =>
       selectContactMemos(state, contact.id).filter((memo) => !memo.done).length,
   );
-  const today = useAppState((state) => state.today);
+  const today = useApplicationState((state) => state.today);
   const hasUpcomingBirthday = isBirthdayUpcoming(contact, today);
   return { labels, openMemoCount, hasUpcomingBirthday };
 }

@@ -12,7 +12,7 @@ import { sortCardsInReadingOrder } from '@/lib/board/card-order';
 import { isCardInRectangle, type Rectangle } from '@/lib/board/geometry';
 import { getRenderWindow } from '@/lib/board/render-window';
 import type { Contact } from '@/lib/contacts/contact-schema';
-import { useAppState } from '@/lib/state/application-context';
+import { useApplicationState } from '@/lib/state/application-context';
 import { selectPinnedContacts, selectViewport } from '@/lib/state/selectors';
 
 interface LiveWindow extends Rectangle {
@@ -52,7 +52,7 @@ export function useMountedCards(
     },
   );
 
-  const cards = useAppState(
+  const cards = useApplicationState(
     useShallow((state) => {
       const storedWindow = getRenderWindow(
         selectViewport(state),

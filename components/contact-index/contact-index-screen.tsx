@@ -18,7 +18,7 @@ import { NoContacts } from '@/components/person-list/no-contacts';
 import { useSearchQuery } from '@/components/person-list/use-search-query';
 import { SearchField } from '@/components/ui/search-field';
 import { TabScreen } from '@/components/ui/tab-screen';
-import { useAppState } from '@/lib/state/application-context';
+import { useApplicationState } from '@/lib/state/application-context';
 import { useDirectoryEntries } from '@/lib/state/use-directory';
 import { SCREEN_MARGIN } from '@/lib/theme/metrics';
 
@@ -97,7 +97,7 @@ function IndexContent() {
 }
 
 export function ContactIndexScreen() {
-  const hasContacts = useAppState((state) => state.contacts.size > 0);
+  const hasContacts = useApplicationState((state) => state.contacts.size > 0);
   // The key resets the search and the filters, which would hide the next first contact.
   return <IndexContent key={String(hasContacts)} />;
 }

@@ -11,8 +11,11 @@ import { formatNextBirthday } from '@/lib/contacts/birthday-list';
 import { getContactSubtitle } from '@/lib/contacts/contact-details';
 import { getNextBirthday } from '@/lib/contacts/next-birthday';
 import { describeMatch } from '@/lib/search/describe-match';
-import type { AppState } from '@/lib/state/app-state';
-import { useApplication, useAppState } from '@/lib/state/application-context';
+import type { ApplicationState } from '@/lib/state/application-state';
+import {
+  useApplication,
+  useApplicationState,
+} from '@/lib/state/application-context';
 import { PAPER_PALETTES } from '@/lib/theme/colours';
 import { MIN_TOUCH_SIZE, PILL_RADIUS, SHADOWS } from '@/lib/theme/metrics';
 import { createThemedStyles } from '@/lib/theme/theme';
@@ -23,7 +26,7 @@ const PIN_MARGIN = 6;
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Select' }];
 
 /** Leaves out the card's position, so that a drop on the Board renders no row. */
-function selectRowFields(state: AppState, id: string) {
+function selectRowFields(state: ApplicationState, id: string) {
   const contact = state.contacts.get(id);
   if (!contact) return undefined;
   const { name, role, company, phone, notes, colour, pinned } = contact;
@@ -31,7 +34,7 @@ function selectRowFields(state: AppState, id: string) {
 }
 
 function selectBirthdayText(
-  { contacts, today }: AppState,
+  { contacts, today }: ApplicationState,
   id: string,
   locale: string,
 ) {
@@ -67,8 +70,10 @@ export function IndexRow({
   const styles = useStyles();
   const { locale } = useApplication().services;
   const fontScale = useFontScale();
-  const person = useAppState(useShallow((state) => selectRowFields(state, id)));
-  const birthdayText = useAppState((state) =>
+  const person = useApplicationState(
+    useShallow((state) => selectRowFields(state, id)),
+  );
+  const birthdayText = useApplicationState((state) =>
     showsBirthday ? selectBirthdayText(state, id, locale) : undefined,
   );
   if (!person) return null;

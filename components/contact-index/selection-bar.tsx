@@ -17,7 +17,10 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import { pinContacts, unpinContacts } from '@/lib/state/actions/pin-actions';
-import { useApplication, useAppState } from '@/lib/state/application-context';
+import {
+  useApplication,
+  useApplicationState,
+} from '@/lib/state/application-context';
 import { selectContactsByIds } from '@/lib/state/selectors';
 import { formatCount } from '@/lib/text/format-count';
 import { OVERLAY_RADIUS, SHADOWS } from '@/lib/theme/metrics';
@@ -52,7 +55,7 @@ export function SelectionBar({ selection }: { selection: Selection }) {
   const app = useApplication();
   const { selectedIds: ids, hiddenCount, exitMode } = selection;
   const [dialog, setDialog] = useState<'label' | 'colour' | 'delete'>();
-  const pinnedCount = useAppState(
+  const pinnedCount = useApplicationState(
     (state) =>
       selectContactsByIds(state, ids).filter(({ pinned }) => pinned).length,
   );

@@ -16,7 +16,10 @@ import {
   setContactsColour,
 } from '@/lib/state/actions/contact-actions';
 import { addContactsToLabel } from '@/lib/state/actions/label-actions';
-import { useApplication, useAppState } from '@/lib/state/application-context';
+import {
+  useApplication,
+  useApplicationState,
+} from '@/lib/state/application-context';
 import { selectContactsByIds, selectSortedLabels } from '@/lib/state/selectors';
 import { MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
 
@@ -28,7 +31,7 @@ interface SelectionDialogProps {
 }
 
 function useContactsDescription(ids: readonly string[]): string {
-  return useAppState((state) =>
+  return useApplicationState((state) =>
     describeContacts(selectContactsByIds(state, ids)),
   );
 }
@@ -39,7 +42,7 @@ interface LabelOptionProps extends Omit<SelectionDialogProps, 'onCancel'> {
 
 function LabelOption({ label, ids, onComplete }: LabelOptionProps) {
   const app = useApplication();
-  const hasAllContacts = useAppState(({ contactLabels }) =>
+  const hasAllContacts = useApplicationState(({ contactLabels }) =>
     ids.every((contactId) =>
       contactLabels.has(getContactLabelId({ contactId, labelId: label.id })),
     ),
@@ -68,7 +71,7 @@ function LabelOption({ label, ids, onComplete }: LabelOptionProps) {
 
 export function LabelDialog({ onCancel, ...props }: SelectionDialogProps) {
   const { openNewLabel } = useNavigator();
-  const labels = useAppState(selectSortedLabels);
+  const labels = useApplicationState(selectSortedLabels);
   const description = useContactsDescription(props.ids);
   const hasLabels = labels.length > 0;
   return (
@@ -103,7 +106,7 @@ export function ColourDialog({
 }: SelectionDialogProps) {
   const app = useApplication();
   const description = useContactsDescription(ids);
-  const commonColour = useAppState((state) => {
+  const commonColour = useApplicationState((state) => {
     const contacts = selectContactsByIds(state, ids);
     const firstColour = contacts[0]?.colour;
     return contacts.every(({ colour }) => colour === firstColour)

@@ -6,7 +6,10 @@ import {
 } from '@/lib/contacts/birthday-list';
 import type { DirectoryEntry } from '@/lib/contacts/contact-directory';
 import { searchEntries } from '@/lib/search/search-entries';
-import { useApplication, useAppState } from '@/lib/state/application-context';
+import {
+  useApplication,
+  useApplicationState,
+} from '@/lib/state/application-context';
 import { selectPinnedContacts } from '@/lib/state/selectors';
 
 export interface IndexFilters {
@@ -26,15 +29,15 @@ export function useListedEntries(
   { isUnpinnedOnly, isBirthdaysOnly }: IndexFilters,
 ): readonly ListedEntry[] {
   const { locale } = useApplication().services;
-  const today = useAppState((state) => state.today);
-  const excludedIds = useAppState(
+  const today = useApplicationState((state) => state.today);
+  const excludedIds = useApplicationState(
     useShallow((state) =>
       isUnpinnedOnly
         ? new Set(selectPinnedContacts(state).map(({ id }) => id))
         : undefined,
     ),
   );
-  const daysUntilById = useAppState(
+  const daysUntilById = useApplicationState(
     useShallow((state) =>
       isBirthdaysOnly
         ? getDaysUntilBirthdays(state.contacts.values(), state.today)

@@ -14,7 +14,10 @@ import {
   getIntendedBirthday,
   type Birthday,
 } from '@/lib/contacts/birthday';
-import { useApplication, useAppState } from '@/lib/state/application-context';
+import {
+  useApplication,
+  useApplicationState,
+} from '@/lib/state/application-context';
 import { SCREEN_MARGIN } from '@/lib/theme/metrics';
 import { createThemedStyles, useTheme } from '@/lib/theme/theme';
 
@@ -36,7 +39,7 @@ export function BirthdayEditor({
   const styles = useStyles();
   const { colorScheme } = useTheme();
   const { DatePicker, locale } = useApplication().services;
-  const today = useAppState((state) => state.today);
+  const today = useApplicationState((state) => state.today);
 
   const [pickerDate, setPickerDate] = useState(() =>
     convertBirthdayToDate(birthday ?? convertDateToBirthday(today, false)),

@@ -21,7 +21,7 @@ import type { Contact } from '@/lib/contacts/contact-schema';
 import { isEmailMalformed } from '@/lib/contacts/email-address';
 import { PAPER_COLOURS } from '@/lib/contacts/paper-colour';
 import { findPhoneWarning } from '@/lib/contacts/phone-number';
-import { useAppState } from '@/lib/state/application-context';
+import { useApplicationState } from '@/lib/state/application-context';
 import { selectContactLabels, selectContactMemos } from '@/lib/state/selectors';
 import { createThemedStyles } from '@/lib/theme/theme';
 
@@ -48,7 +48,7 @@ export function ContactSheet({ initialContact }: { initialContact: Contact }) {
   } = useContactDraft(initialContact);
 
   const needsName = isNew && !hasName;
-  const hasLinkedRecords = useAppState(
+  const hasLinkedRecords = useApplicationState(
     (state) =>
       selectContactLabels(state, contactId).length > 0 ||
       selectContactMemos(state, contactId).length > 0,

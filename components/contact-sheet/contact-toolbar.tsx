@@ -12,7 +12,7 @@ import { PinToggle } from '@/components/ui/pin-toggle';
 import { Text } from '@/components/ui/text';
 import { useNavigator } from '@/components/ui/use-navigator';
 import type { PaperColour } from '@/lib/contacts/paper-colour';
-import { useAppState } from '@/lib/state/application-context';
+import { useApplicationState } from '@/lib/state/application-context';
 import { PAPER_PALETTES } from '@/lib/theme/colours';
 import { SCREEN_MARGIN } from '@/lib/theme/metrics';
 import { MAX_COMPACT_FONT_SCALE } from '@/lib/theme/typography';
@@ -31,7 +31,7 @@ interface SaveStatusProps {
 }
 
 function SaveStatus({ isPersistable, isSavePending }: SaveStatusProps) {
-  const writeStatus = useAppState((state) => state.saveStatus);
+  const writeStatus = useApplicationState((state) => state.saveStatus);
   const status = isSavePending ? 'saving' : writeStatus;
   const { icon, title } = STATUS_OPTIONS[isPersistable ? status : 'unstored'];
   return (

@@ -20,7 +20,10 @@ import {
   addContactsToLabel,
   removeContactFromLabel,
 } from '@/lib/state/actions/label-actions';
-import { useApplication, useAppState } from '@/lib/state/application-context';
+import {
+  useApplication,
+  useApplicationState,
+} from '@/lib/state/application-context';
 import { selectContactLabels, selectSortedLabels } from '@/lib/state/selectors';
 import { MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
 import { createThemedStyles } from '@/lib/theme/theme';
@@ -88,8 +91,8 @@ export function LabelToggles({
   const styles = useStyles();
   const app = useApplication();
   const { openNewLabel } = useNavigator();
-  const labels = useAppState(selectSortedLabels);
-  const contactLabels = useAppState(
+  const labels = useApplicationState(selectSortedLabels);
+  const contactLabels = useApplicationState(
     useShallow((state) => selectContactLabels(state, contactId)),
   );
   const [isExpanded, setIsExpanded] = useState(false);

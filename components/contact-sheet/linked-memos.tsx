@@ -13,7 +13,10 @@ import { Touchable } from '@/components/ui/touchable';
 import { useNavigator } from '@/components/ui/use-navigator';
 import type { Memo } from '@/lib/memos/memo-schema';
 import { setMemoDone } from '@/lib/state/actions/memo-actions';
-import { useApplication, useAppState } from '@/lib/state/application-context';
+import {
+  useApplication,
+  useApplicationState,
+} from '@/lib/state/application-context';
 import { selectContactMemos } from '@/lib/state/selectors';
 
 const PAGE_SIZE = 20;
@@ -78,7 +81,9 @@ export function LinkedMemos({
   flushSave,
 }: LinkedMemosProps) {
   const { openNewMemo } = useNavigator();
-  const memos = useAppState((state) => selectContactMemos(state, contactId));
+  const memos = useApplicationState((state) =>
+    selectContactMemos(state, contactId),
+  );
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const visibleMemos = memos.slice(-visibleCount).reverse();
 

@@ -11,7 +11,10 @@ import {
   updateContactDetails,
 } from '@/lib/state/actions/contact-actions';
 import { pinContact, unpinContacts } from '@/lib/state/actions/pin-actions';
-import { useApplication, useAppState } from '@/lib/state/application-context';
+import {
+  useApplication,
+  useApplicationState,
+} from '@/lib/state/application-context';
 import { showNotice } from '@/lib/state/toasts';
 import { sanitizeText } from '@/lib/text/sanitize-text';
 
@@ -30,7 +33,7 @@ export function useContactDraft(initialContact: Contact) {
   const app = useApplication();
   const { id } = initialContact;
   const isNew = initialContact.name === '';
-  const storedContact = useAppState((state) => state.contacts.get(id));
+  const storedContact = useApplicationState((state) => state.contacts.get(id));
   const isStored = storedContact !== undefined;
 
   // The contact before it is created and after it is deleted.

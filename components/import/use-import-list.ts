@@ -2,7 +2,10 @@ import { useEffect, useState } from 'react';
 
 import type { AddressBookEntry } from '@/lib/import/address-book-entry';
 import { buildImportList, type ImportList } from '@/lib/import/import-list';
-import { useApplication, useAppState } from '@/lib/state/application-context';
+import {
+  useApplication,
+  useApplicationState,
+} from '@/lib/state/application-context';
 
 /**
  * Returns the latest list that is complete, or undefined before the first. It follows
@@ -13,7 +16,7 @@ export function useImportList(
   isPaused: boolean,
 ): ImportList | undefined {
   const { locale } = useApplication().services;
-  const contacts = useAppState((state) =>
+  const contacts = useApplicationState((state) =>
     isPaused ? undefined : state.contacts,
   );
   const [list, setList] = useState<ImportList>();

@@ -10,7 +10,10 @@ import { useDoubleTapGuard } from '@/components/ui/use-double-tap-guard';
 import { CARD_GAP, getLabelBoardLayout } from '@/lib/labels/label-board-layout';
 import type { Label } from '@/lib/labels/label-schema';
 import { removeContactFromLabel } from '@/lib/state/actions/label-actions';
-import { useApplication, useAppState } from '@/lib/state/application-context';
+import {
+  useApplication,
+  useApplicationState,
+} from '@/lib/state/application-context';
 import { selectLabelContactIds } from '@/lib/state/selectors';
 import { useDirectoryEntries } from '@/lib/state/use-directory';
 
@@ -30,9 +33,9 @@ export function LabelBoardGrid({ label, bottomInset }: LabelBoardGridProps) {
   const window = useWindowDimensions();
   const layout = getLabelBoardLayout(window.width - 2 * FRAME_WIDTH);
   const rowHeight = layout.cardHeight + ROW_GAP;
-  const contacts = useAppState((state) => state.contacts);
+  const contacts = useApplicationState((state) => state.contacts);
   const contactIds = new Set(
-    useAppState((state) => selectLabelContactIds(state, label.id)),
+    useApplicationState((state) => selectLabelContactIds(state, label.id)),
   );
   const entries = useDirectoryEntries().filter(({ id }) => contactIds.has(id));
 

@@ -16,7 +16,7 @@ import { PinHead } from '@/components/ui/pin-head';
 import { ScreenHeaderRow } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { useNavigator } from '@/components/ui/use-navigator';
-import { useAppState } from '@/lib/state/application-context';
+import { useApplicationState } from '@/lib/state/application-context';
 import { selectLabelContactCount } from '@/lib/state/selectors';
 import { SCREEN_MARGIN } from '@/lib/theme/metrics';
 
@@ -50,8 +50,8 @@ export function LabelBoardScreen({ labelId }: { labelId: string }) {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { closeScreen, openLabelPeople } = useNavigator();
-  const label = useAppState((state) => state.labels.get(labelId));
-  const hasPeople = useAppState(
+  const label = useApplicationState((state) => state.labels.get(labelId));
+  const hasPeople = useApplicationState(
     (state) => selectLabelContactCount(state, labelId) > 0,
   );
   if (!label) return <LabelNotFoundScreen />;

@@ -7,7 +7,10 @@ import {
   updateLabel,
   type LabelFields,
 } from '@/lib/state/actions/label-actions';
-import { useApplication, useAppState } from '@/lib/state/application-context';
+import {
+  useApplication,
+  useApplicationState,
+} from '@/lib/state/application-context';
 import {
   selectLabelContactCount,
   selectSortedLabels,
@@ -16,7 +19,7 @@ import {
 /** The new label is applied to `contactId`, if given. */
 export function NewLabelScreen({ contactId }: { contactId?: string }) {
   const app = useApplication();
-  const labels = useAppState(selectSortedLabels);
+  const labels = useApplicationState(selectSortedLabels);
 
   function saveLabel(fields: LabelFields): boolean {
     const label = createLabel(app, fields);
@@ -37,8 +40,8 @@ export function NewLabelScreen({ contactId }: { contactId?: string }) {
 
 export function EditLabelScreen({ labelId }: { labelId: string }) {
   const app = useApplication();
-  const labels = useAppState(selectSortedLabels);
-  const contactCount = useAppState((state) =>
+  const labels = useApplicationState(selectSortedLabels);
+  const contactCount = useApplicationState((state) =>
     selectLabelContactCount(state, labelId),
   );
   const label = labels.find(({ id }) => id === labelId);

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Tape } from '@/components/ui/tape';
 import { Text } from '@/components/ui/text';
 import type { Label } from '@/lib/labels/label-schema';
-import { useAppState } from '@/lib/state/application-context';
+import { useApplicationState } from '@/lib/state/application-context';
 import { selectLabelContactCount } from '@/lib/state/selectors';
 import { formatPersonCount } from '@/lib/text/format-count';
 import { MAX_COMPACT_FONT_SCALE } from '@/lib/theme/typography';
@@ -15,7 +15,7 @@ interface LabelHeadingProps {
 
 /** A label's name on its tape, followed by the number of its people. */
 export function LabelHeading({ label, isOnWood = false }: LabelHeadingProps) {
-  const contactCount = useAppState((state) =>
+  const contactCount = useApplicationState((state) =>
     selectLabelContactCount(state, label.id),
   );
   return (

@@ -18,7 +18,10 @@ import {
   addContactsToLabel,
   removeContactFromLabel,
 } from '@/lib/state/actions/label-actions';
-import { useApplication, useAppState } from '@/lib/state/application-context';
+import {
+  useApplication,
+  useApplicationState,
+} from '@/lib/state/application-context';
 import { useDirectoryEntries } from '@/lib/state/use-directory';
 import { SCREEN_MARGIN } from '@/lib/theme/metrics';
 
@@ -28,8 +31,8 @@ function ChecklistRow({
   query,
 }: ContactLabel & { query: string }) {
   const app = useApplication();
-  const contact = useAppState((state) => state.contacts.get(contactId));
-  const hasLabel = useAppState((state) =>
+  const contact = useApplicationState((state) => state.contacts.get(contactId));
+  const hasLabel = useApplicationState((state) =>
     state.contactLabels.has(getContactLabelId({ contactId, labelId })),
   );
   if (!contact) return null;
@@ -51,7 +54,7 @@ function ChecklistRow({
 export function LabelPeopleScreen({ labelId }: { labelId: string }) {
   const insets = useSafeAreaInsets();
   const { closeScreen } = useNavigator();
-  const label = useAppState((state) => state.labels.get(labelId));
+  const label = useApplicationState((state) => state.labels.get(labelId));
   const entries = useDirectoryEntries();
   const search = useSearchQuery();
   if (!label) return <LabelNotFoundScreen />;

@@ -17,7 +17,10 @@ import { useMenuAnchor } from '@/components/ui/use-menu-anchor';
 import { useNavigator } from '@/components/ui/use-navigator';
 import type { Label } from '@/lib/labels/label-schema';
 import { deleteLabel, moveLabel } from '@/lib/state/actions/label-actions';
-import { useApplication, useAppState } from '@/lib/state/application-context';
+import {
+  useApplication,
+  useApplicationState,
+} from '@/lib/state/application-context';
 import { selectLabelContactCount } from '@/lib/state/selectors';
 import { formatPersonCount } from '@/lib/text/format-count';
 import { SCREEN_MARGIN } from '@/lib/theme/metrics';
@@ -33,7 +36,7 @@ export function LabelRow({ label, index, isLast }: LabelRowProps) {
   const { openLabelBoard, openLabelEditor } = useNavigator();
   const { anchorRef, anchor, openMenu, closeMenu } = useMenuAnchor();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const contactCount = useAppState((state) =>
+  const contactCount = useApplicationState((state) =>
     selectLabelContactCount(state, label.id),
   );
 

@@ -6,13 +6,13 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { TabScreen } from '@/components/ui/tab-screen';
 import { useNavigator } from '@/components/ui/use-navigator';
-import { useAppState } from '@/lib/state/application-context';
+import { useApplicationState } from '@/lib/state/application-context';
 import { selectSortedLabels } from '@/lib/state/selectors';
 import { formatCount } from '@/lib/text/format-count';
 
 export function LabelsScreen() {
   const { openNewLabel } = useNavigator();
-  const labels = useAppState(selectSortedLabels);
+  const labels = useApplicationState(selectSortedLabels);
   const hasLabels = labels.length > 0;
   return (
     <TabScreen>

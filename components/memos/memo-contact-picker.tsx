@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SheetHeader } from '@/components/ui/sheet-header';
 import { useHardwareBack } from '@/components/ui/use-hardware-back';
-import { useAppState } from '@/lib/state/application-context';
+import { useApplicationState } from '@/lib/state/application-context';
 import { useDirectoryEntries } from '@/lib/state/use-directory';
 
 interface ContactOptionProps {
@@ -20,7 +20,7 @@ interface ContactOptionProps {
 }
 
 function ContactOption({ contactId, ...rowProps }: ContactOptionProps) {
-  const contact = useAppState((state) => state.contacts.get(contactId));
+  const contact = useApplicationState((state) => state.contacts.get(contactId));
   return contact ? (
     <PersonRow role="radio" person={contact} {...rowProps} />
   ) : null;

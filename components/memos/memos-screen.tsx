@@ -17,7 +17,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { TabScreen } from '@/components/ui/tab-screen';
 import { useFontScale } from '@/components/ui/use-font-scale';
 import { useNavigator } from '@/components/ui/use-navigator';
-import { useAppState } from '@/lib/state/application-context';
+import { useApplicationState } from '@/lib/state/application-context';
 import { selectDoneMemos, selectOpenMemos } from '@/lib/state/selectors';
 import { formatNumber } from '@/lib/text/format-count';
 
@@ -44,8 +44,8 @@ export function MemosScreen() {
   const { openNewMemo } = useNavigator();
   const { height } = useWindowDimensions();
   const fontScale = useFontScale();
-  const openMemos = useAppState(selectOpenMemos);
-  const doneMemos = useAppState(selectDoneMemos);
+  const openMemos = useApplicationState(selectOpenMemos);
+  const doneMemos = useApplicationState(selectDoneMemos);
   const memoFolds = useMemoFolds();
   const [isDrawerExpanded, setIsDrawerExpanded] = useState(false);
 

@@ -1,9 +1,9 @@
-import { useAppState } from '@/lib/state/application-context';
+import { useApplicationState } from '@/lib/state/application-context';
 
 export function useContactName(
   contactId: string | null | undefined,
 ): string | undefined {
-  return useAppState((state) =>
+  return useApplicationState((state) =>
     contactId ? state.contacts.get(contactId)?.name : undefined,
   );
 }

@@ -6,7 +6,10 @@ import { Panel } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { setAppearance } from '@/lib/state/actions/settings-actions';
-import { useApplication, useAppState } from '@/lib/state/application-context';
+import {
+  useApplication,
+  useApplicationState,
+} from '@/lib/state/application-context';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { MAX_COMPACT_FONT_SCALE } from '@/lib/theme/typography';
 
@@ -19,7 +22,9 @@ const OPTIONS = [
 export function AppearancePicker() {
   const styles = useStyles();
   const app = useApplication();
-  const selectedAppearance = useAppState((state) => state.settings.appearance);
+  const selectedAppearance = useApplicationState(
+    (state) => state.settings.appearance,
+  );
   return (
     <Panel style={styles.panel}>
       <Text role="heading" variant="bodyMedium" style={styles.heading}>

@@ -5,12 +5,15 @@ import { SettingsRow } from '@/components/settings/settings-row';
 import { ConfirmDialog } from '@/components/ui/dialog';
 import { formatEraseWarning } from '@/lib/settings/erase-warning';
 import { eraseAllDataWithNotice } from '@/lib/state/actions/data-actions';
-import { useApplication, useAppState } from '@/lib/state/application-context';
+import {
+  useApplication,
+  useApplicationState,
+} from '@/lib/state/application-context';
 
 export function EraseDataRow() {
   const app = useApplication();
   const [isConfirming, setIsConfirming] = useState(false);
-  const warning = useAppState((state) =>
+  const warning = useApplicationState((state) =>
     formatEraseWarning({
       contactCount: state.contacts.size,
       labelCount: state.labels.size,

@@ -17,13 +17,15 @@ import { SheetScreen } from '@/components/ui/sheet-screen';
 import { Text } from '@/components/ui/text';
 import { useNavigator } from '@/components/ui/use-navigator';
 import { formatInvalidRecordNotice } from '@/lib/settings/invalid-record-notice';
-import { useAppState } from '@/lib/state/application-context';
+import { useApplicationState } from '@/lib/state/application-context';
 import { PANEL_RADIUS } from '@/lib/theme/metrics';
 import { createThemedStyles } from '@/lib/theme/theme';
 
 function InvalidRecordNotice() {
   const styles = useStyles();
-  const invalidRecordCount = useAppState((state) => state.invalidRecordCount);
+  const invalidRecordCount = useApplicationState(
+    (state) => state.invalidRecordCount,
+  );
   if (invalidRecordCount === 0) return null;
   return (
     <View style={styles.notice}>

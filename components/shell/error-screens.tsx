@@ -9,7 +9,10 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { loadData } from '@/lib/state/actions/data-actions';
-import { useApplication, useAppState } from '@/lib/state/application-context';
+import {
+  useApplication,
+  useApplicationState,
+} from '@/lib/state/application-context';
 import { createThemedStyles, useTheme } from '@/lib/theme/theme';
 
 interface ErrorScreenProps extends Omit<
@@ -40,7 +43,7 @@ function ErrorScreen({ onRetry, ...props }: ErrorScreenProps) {
 
 export function LoadErrorScreen() {
   const app = useApplication();
-  const loadStatus = useAppState((state) => state.loadStatus);
+  const loadStatus = useApplicationState((state) => state.loadStatus);
   if (loadStatus === 'unsupported-format') {
     return (
       <ErrorScreen

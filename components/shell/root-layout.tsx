@@ -7,7 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { LoadErrorScreen } from '@/components/shell/error-screens';
 import { useNoticeTimeout } from '@/components/shell/use-notice-timeout';
-import { useAppState } from '@/lib/state/application-context';
+import { useApplicationState } from '@/lib/state/application-context';
 import { useDirectoryPrebuild } from '@/lib/state/use-directory';
 import { FONT_ASSETS } from '@/lib/theme/font-assets';
 import { createThemedStyles, useColour } from '@/lib/theme/theme';
@@ -37,7 +37,7 @@ function RouteStack() {
 export function RootLayout() {
   const styles = useStyles();
   const indicatorColour = useColour('primary');
-  const loadStatus = useAppState((state) => state.loadStatus);
+  const loadStatus = useApplicationState((state) => state.loadStatus);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isLoading = loadStatus === 'loading' || !(areFontsLoaded || fontError);
 

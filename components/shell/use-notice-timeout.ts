@@ -1,6 +1,9 @@
 import { useEffect } from 'react';
 
-import { useApplication, useAppState } from '@/lib/state/application-context';
+import {
+  useApplication,
+  useApplicationState,
+} from '@/lib/state/application-context';
 import { dismissToast } from '@/lib/state/toasts';
 
 const NOTICE_TIMEOUT_MS = 7000;
@@ -8,7 +11,7 @@ const NOTICE_TIMEOUT_MS = 7000;
 /** Dismisses each notice after its timeout, which a change of screen does not restart. */
 export function useNoticeTimeout(): void {
   const app = useApplication();
-  const notice = useAppState((state) =>
+  const notice = useApplicationState((state) =>
     state.toasts.find(({ kind }) => kind === 'notice'),
   );
 

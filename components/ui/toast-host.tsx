@@ -8,7 +8,10 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useKeyboardHeight } from '@/components/ui/use-keyboard-height';
-import { useApplication, useAppState } from '@/lib/state/application-context';
+import {
+  useApplication,
+  useApplicationState,
+} from '@/lib/state/application-context';
 import { dismissToast, type Toast } from '@/lib/state/toasts';
 import {
   MIN_TOUCH_SIZE,
@@ -71,7 +74,7 @@ function ToastView({ toast }: { toast: Toast }) {
  */
 export function ToastHost({ bottomOffset }: { bottomOffset: number }) {
   const styles = useStyles();
-  const toasts = useAppState((state) => state.toasts);
+  const toasts = useApplicationState((state) => state.toasts);
   const isFocused = useIsFocused();
   const keyboardHeight = useKeyboardHeight();
   if (!isFocused) return null;

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
-import type { AppState } from '@/lib/state/app-state';
+import type { ApplicationState } from '@/lib/state/application-state';
 import type { Application } from '@/lib/state/application';
 
 export const ApplicationContext = createContext<Application | undefined>(
@@ -16,8 +16,8 @@ export function useApplication(): Application {
 }
 
 /** `selector` must return the same reference for the same state. See `useShallow`. */
-export function useAppState<Selected>(
-  selector: (state: AppState) => Selected,
+export function useApplicationState<Selected>(
+  selector: (state: ApplicationState) => Selected,
 ): Selected {
   return useStore(useApplication().state, selector);
 }

@@ -6,13 +6,16 @@ import {
 } from '@/lib/contacts/contact-directory';
 import type { Contact } from '@/lib/contacts/contact-schema';
 import type { Services } from '@/lib/device/services';
-import { createInitialState, type AppState } from '@/lib/state/app-state';
+import {
+  createInitialState,
+  type ApplicationState,
+} from '@/lib/state/application-state';
 import { createWriteQueue, type WriteQueue } from '@/lib/state/write-queue';
 
 /** The first argument of every action. */
 export interface Application {
   services: Services;
-  state: StoreApi<AppState>;
+  state: StoreApi<ApplicationState>;
   writeQueue: WriteQueue;
   /** The A–Z order and search text of `state.contacts`. */
   directory: ContactDirectory<Contact>;

@@ -8,7 +8,7 @@ import { groupValues } from '@/lib/collections/group-values';
 import type { Contact } from '@/lib/contacts/contact-schema';
 import type { Label } from '@/lib/labels/label-schema';
 import type { Memo } from '@/lib/memos/memo-schema';
-import type { AppState } from '@/lib/state/app-state';
+import type { ApplicationState } from '@/lib/state/application-state';
 import type { RecordCollectionName, Records } from '@/lib/state/record-changes';
 import { compareCodeUnits } from '@/lib/text/compare-code-units';
 
@@ -140,7 +140,10 @@ export function selectContactsByIds(
     .filter((contact) => contact !== undefined);
 }
 
-export function selectViewport({ settings, viewportSize }: AppState): Viewport {
+export function selectViewport({
+  settings,
+  viewportSize,
+}: ApplicationState): Viewport {
   return clampViewport(
     {
       scale: settings.boardScale,
@@ -152,7 +155,7 @@ export function selectViewport({ settings, viewportSize }: AppState): Viewport {
 }
 
 export function selectIsAnyCardVisible(
-  state: AppState,
+  state: ApplicationState,
   cards: readonly Contact[],
 ): boolean {
   const visibleRectangle = getVisibleRectangle(

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { AppState } from '@/lib/state/app-state';
+import type { ApplicationState } from '@/lib/state/application-state';
 
 /** A `notice` times out. The other kinds stay until they are dismissed. */
 type ToastKind = 'notice' | 'save-failure' | 'invalid-records';
@@ -12,7 +12,7 @@ export interface Toast {
 }
 
 interface StateOwner {
-  state: StoreApi<AppState>;
+  state: StoreApi<ApplicationState>;
 }
 
 /** Shows `toast` in place of the current toast of the same kind. */

@@ -1,7 +1,10 @@
 import { useEffect } from 'react';
 
 import type { DirectoryEntry } from '@/lib/contacts/contact-directory';
-import { useApplication, useAppState } from '@/lib/state/application-context';
+import {
+  useApplication,
+  useApplicationState,
+} from '@/lib/state/application-context';
 
 /** Leaves the JavaScript thread to the Board's first frames. */
 const BUILD_DELAY_MS = 300;
@@ -9,7 +12,7 @@ const BUILD_DELAY_MS = 300;
 /** Returns every contact in A–Z order. A card drop does not change the array's identity. */
 export function useDirectoryEntries(): readonly DirectoryEntry[] {
   const { directory } = useApplication();
-  return useAppState((state) => directory.getEntries(state.contacts));
+  return useApplicationState((state) => directory.getEntries(state.contacts));
 }
 
 /** Builds the directory in short tasks after launch, so that the Index opens at once. */

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { AppState } from '@/lib/state/app-state';
+import type { ApplicationState } from '@/lib/state/application-state';
 import {
   RECORD_COLLECTION_NAMES,
   type RecordCollectionName,
@@ -24,7 +24,7 @@ export interface WriteQueue {
 
 export function createWriteQueue(
   store: Store,
-  state: StoreApi<AppState>,
+  state: StoreApi<ApplicationState>,
 ): WriteQueue {
   const pendingIds = new Map<RecordCollectionName, Set<string>>();
   let hasPendingSettings = false;

@@ -25,16 +25,19 @@ it.each([[[]], [['Not on board']], [['Birthdays']]])(
       'createApplication',
     );
     // The screen and each row call this hook on every render.
-    const useAppState = jest.spyOn(applicationContextModule, 'useAppState');
+    const useApplicationState = jest.spyOn(
+      applicationContextModule,
+      'useApplicationState',
+    );
     await renderIndex({ contacts });
     for (const filter of filters) await press('checkbox', filter);
     const app = createApplication.mock.results[0]!.value;
-    expect(useAppState).toHaveBeenCalled();
-    useAppState.mockClear();
+    expect(useApplicationState).toHaveBeenCalled();
+    useApplicationState.mockClear();
 
     await act(async () => moveCard(app, dana.id, { x: 40, y: 60 }));
 
-    expect(useAppState).not.toHaveBeenCalled();
+    expect(useApplicationState).not.toHaveBeenCalled();
   },
 );
 

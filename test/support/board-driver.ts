@@ -6,7 +6,7 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { getCardCentre, type Point } from '@/lib/board/geometry';
 import { convertToScreenPoint, type Viewport } from '@/lib/board/viewport';
-import { createInitialState } from '@/lib/state/app-state';
+import { createInitialState } from '@/lib/state/application-state';
 import { advanceTime } from '@/test/support/render-app';
 
 /** Jest has no layout, so the Board keeps its initial size. */

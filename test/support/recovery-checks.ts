@@ -1,6 +1,6 @@
 import { clampCardPosition } from '@/lib/board/geometry';
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings-schema';
-import type { AppState } from '@/lib/state/app-state';
+import type { ApplicationState } from '@/lib/state/application-state';
 import { COLLECTION_NAMES } from '@/lib/storage/collections';
 import { buildCards } from '@/test/support/application-fixtures';
 import {
@@ -32,7 +32,10 @@ export function buildMultiKeyRecords() {
   return { contacts, labels, contactLabels, memos, settings };
 }
 
-function getCollection(state: AppState, name): ReadonlyMap<string, object> {
+function getCollection(
+  state: ApplicationState,
+  name,
+): ReadonlyMap<string, object> {
   if (name !== 'settings') return state[name];
   // Each load derives maxZ again, so `cardsAboveMaxZ` checks it instead.
   return new Map([[name, { ...state.settings, maxZ: undefined }]]);
@@ -48,7 +51,10 @@ function serializeRecord(record = {}, ignoredField?: string) {
  * Describes each record of `loadedState` whose value, or absence, occurs in none of
  * `states`: the last state that was reported as saved, and every later one.
  */
-function findUnexpectedRecords(loadedState: AppState, states: AppState[]) {
+function findUnexpectedRecords(
+  loadedState: ApplicationState,
+  states: ApplicationState[],
+) {
   return COLLECTION_NAMES.flatMap((name) => {
     const loadedRecords = getCollection(loadedState, name);
     const collections = [
@@ -71,7 +77,10 @@ function findUnexpectedRecords(loadedState: AppState, states: AppState[]) {
 }
 
 /** Asserts that a launch lost nothing of `states` and that its records are consistent. */
-export function expectRecovery(loadedState: AppState, states: AppState[]) {
+export function expectRecovery(
+  loadedState: ApplicationState,
+  states: ApplicationState[],
+) {
   const { contacts, labels, contactLabels, memos, settings } = loadedState;
   const labelNames = [...labels.values()].map(({ name }) => name.toLowerCase());
   expect({

@@ -1,5 +1,5 @@
 import { generateRecords } from '@/dev/generate-records';
-import { EMPTY_DATA } from '@/lib/state/app-state';
+import { EMPTY_DATA } from '@/lib/state/application-state';
 import { arrangeCardsInGrid } from '@/lib/state/actions/board-actions';
 import { createContact } from '@/lib/state/actions/contact-actions';
 import { eraseAllData } from '@/lib/state/actions/data-actions';

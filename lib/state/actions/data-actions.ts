@@ -3,7 +3,7 @@ import type { Contact } from '@/lib/contacts/contact-schema';
 import { renameDuplicateLabels } from '@/lib/labels/duplicate-label-names';
 import { formatInvalidRecordNotice } from '@/lib/settings/invalid-record-notice';
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings-schema';
-import { EMPTY_DATA } from '@/lib/state/app-state';
+import { EMPTY_DATA } from '@/lib/state/application-state';
 import type { Application } from '@/lib/state/application';
 import {
   applyChanges,

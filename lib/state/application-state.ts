@@ -7,7 +7,7 @@ import type { Records } from '@/lib/state/record-changes';
 import type { Toast } from '@/lib/state/toasts';
 import type { UndoEntry } from '@/lib/state/undo';
 
-export interface AppState extends Records {
+export interface ApplicationState extends Records {
   settings: Settings;
   loadStatus: 'loading' | 'ready' | 'failed' | 'unsupported-format';
   /** Stored records that failed validation and are left out of this state. */
@@ -35,9 +35,9 @@ export const EMPTY_DATA = {
   toasts: [],
   undoHistory: [],
   pulsedContactId: undefined,
-} satisfies Partial<AppState>;
+} satisfies Partial<ApplicationState>;
 
-export function createInitialState(today: Date): AppState {
+export function createInitialState(today: Date): ApplicationState {
   return {
     ...EMPTY_DATA,
     loadStatus: 'loading',
