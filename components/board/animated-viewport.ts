@@ -10,7 +10,7 @@ import type { Size } from '@/lib/board/geometry';
 import type { Viewport } from '@/lib/board/viewport';
 import { setViewport } from '@/lib/state/actions/viewport-actions';
 import { useApplication } from '@/lib/state/application-context';
-import { selectViewport } from '@/lib/state/selectors';
+import { selectIsBoardAnimated, selectViewport } from '@/lib/state/selectors';
 
 const MOVE_TIMING = { duration: 380 };
 
@@ -70,9 +70,11 @@ export function useAnimatedViewport() {
           shallow(viewport, selectViewport(previousState))
         )
           return;
-        // The first layout can clamp the viewport, which must not show as a move.
+        // The first layout's clamp must not show as a move, and a move across a crowded
+        // board would mount every card on the way.
+        const isAnimated = !isResized && selectIsBoardAnimated(state);
         const moveTo = (value: number) =>
-          isResized ? value : withTiming(value, MOVE_TIMING);
+          isAnimated ? withTiming(value, MOVE_TIMING) : value;
         scale.set(moveTo(viewport.scale));
         offsetX.set(moveTo(viewport.offsetX));
         offsetY.set(moveTo(viewport.offsetY));

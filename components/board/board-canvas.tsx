@@ -15,10 +15,10 @@ import { CorkTexture } from '@/components/ui/cork-texture';
 import { useNavigator } from '@/components/ui/use-navigator';
 import { CANVAS_HEIGHT, CANVAS_WIDTH } from '@/lib/board/geometry';
 import { useApplicationState } from '@/lib/state/application-context';
-import { selectPinnedContacts } from '@/lib/state/selectors';
-
-/** Reanimated's advised limit of simultaneously animated views on low-end Android. */
-const MAX_ANIMATED_CARD_COUNT = 100;
+import {
+  selectIsBoardAnimated,
+  selectPinnedContacts,
+} from '@/lib/state/selectors';
 
 interface BoardCanvasProps extends ViewportControl {
   /** The cards that match the search, or undefined when nothing is searched for. */
@@ -38,9 +38,7 @@ export function BoardCanvas({
   const drag = useSharedValue<CardDrag | undefined>(undefined);
   const mountedCards = useMountedCards(animatedViewport, drag);
   const pulsedContactId = usePulsedContactId();
-  const isAnimated = useApplicationState(
-    (state) => selectPinnedContacts(state).length <= MAX_ANIMATED_CARD_COUNT,
-  );
+  const isAnimated = useApplicationState(selectIsBoardAnimated);
   const hasCards = useApplicationState(
     (state) => selectPinnedContacts(state).length > 0,
   );

@@ -46,6 +46,10 @@ export function getGridViewport(
 ): Viewport {
   const lastColumn = getGridPosition(Math.min(cardCount, COLUMN_COUNT) - 1);
   const gridWidth = lastColumn.x + CARD_WIDTH + GRID_MARGIN;
-  const scale = clampNumber(size.width / gridWidth, MIN_SCALE, maxScale);
+  // Zooming out on several layers would mount hundreds of covered cards.
+  const isLayered = cardCount > GRID_CELL_COUNT;
+  const scale = isLayered
+    ? maxScale
+    : clampNumber(size.width / gridWidth, MIN_SCALE, maxScale);
   return centreViewport({ x: 0, y: 0 }, scale, size);
 }

@@ -140,6 +140,14 @@ export function selectContactsByIds(
     .filter((contact) => contact !== undefined);
 }
 
+/** Reanimated's advised limit of simultaneously animated views on low-end Android. */
+const MAX_ANIMATED_CARD_COUNT = 100;
+
+/** Returns whether the Board has few enough cards to animate them and its viewport. */
+export function selectIsBoardAnimated(records: Records): boolean {
+  return selectPinnedContacts(records).length <= MAX_ANIMATED_CARD_COUNT;
+}
+
 export function selectViewport({
   settings,
   viewportSize,

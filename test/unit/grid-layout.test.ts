@@ -38,3 +38,9 @@ it.each([
 
   expect(getGridViewport(cardCount, 0.9, size).scale).toBe(expectedScale);
 });
+
+it('keeps the scale when the grid has several layers', () => {
+  expect(getGridViewport(191, 0.9, { width: 366, height: 640 }).scale).toBe(
+    0.9,
+  );
+});
