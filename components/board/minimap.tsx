@@ -40,6 +40,8 @@ const TOAST_CLEARANCE = 68;
 /** Far enough right for the frame to clip the map, so that it takes no touch. */
 const HIDDEN_OFFSET = 200;
 const HIDE_DELAY_MS = 2000;
+/** A pan restarts the delay this often, not in every frame. */
+const RESTART_INTERVAL_MS = 250;
 const FADE_TIMING = { duration: 250, reduceMotion: ReduceMotion.Never };
 
 function CardMarkers() {
@@ -93,6 +95,7 @@ function createMinimapGesture({
 export function Minimap(control: ViewportControl) {
   const { animatedViewport } = control;
   const opacity = useSharedValue(0);
+  const shownAt = useSharedValue(0);
   const toastCount = useApplicationState((state) => state.toasts.length);
 
   useAnimatedReaction(
@@ -103,7 +106,8 @@ export function Minimap(control: ViewportControl) {
         (current.scale !== previous.scale ||
           current.offsetX !== previous.offsetX ||
           current.offsetY !== previous.offsetY);
-      if (!hasMoved) return;
+      if (!hasMoved || Date.now() - shownAt.get() < RESTART_INTERVAL_MS) return;
+      shownAt.set(Date.now());
       opacity.set(1);
       opacity.set(
         withDelay(
