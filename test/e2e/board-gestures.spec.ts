@@ -73,6 +73,14 @@ test('a card dropped outside the canvas returns inside it', async ({
     boardOffsetY: 9000,
   };
   await app.launch(createRecords(topLeftViewport, { ...DANA, x: 0, y: 0 }));
+  // The first layout clamps the viewport, which aligns the canvas with the frame.
+  const cork = await page
+    .getByTestId('board-canvas')
+    .locator('..')
+    .boundingBox();
+  await expect
+    .poll(() => getCanvasGeometry(page))
+    .toMatchObject(createPointMatcher(cork!));
   const start = await getCentre(getCard(page, 'Dana Ruiz'));
   await touch.drag(start, { x: 2, y: start.y - 60 });
   await expect
@@ -112,9 +120,7 @@ test('a pan continues with momentum after release', async ({
 }) => {
   await app.launch(createRecords());
   const before = await getCanvasGeometry(page);
-  await touch.start(BACKGROUND_POINT);
-  await touch.move([{ x: 195, y: 400 }]);
-  await touch.end();
+  await touch.swipe(BACKGROUND_POINT, { x: 195, y: 400 });
   await expect
     .poll(async () => (await getCanvasGeometry(page)).y)
     .toBeGreaterThan(before.y + 210);
