@@ -17,7 +17,7 @@ import { CANVAS_HEIGHT, CANVAS_WIDTH } from '@/lib/board/geometry';
 import { useApplicationState } from '@/lib/state/application-context';
 import {
   selectIsBoardAnimated,
-  selectPinnedContacts,
+  selectPinnedCount,
 } from '@/lib/state/selectors';
 
 interface BoardCanvasProps extends ViewportControl {
@@ -39,9 +39,7 @@ export function BoardCanvas({
   const mountedCards = useMountedCards(animatedViewport, drag);
   const pulsedContactId = usePulsedContactId();
   const isAnimated = useApplicationState(selectIsBoardAnimated);
-  const hasCards = useApplicationState(
-    (state) => selectPinnedContacts(state).length > 0,
-  );
+  const hasCards = useApplicationState((state) => selectPinnedCount(state) > 0);
   const gesture = useBoardGesture({
     animatedViewport,
     saveViewport,

@@ -11,15 +11,13 @@ import {
   useApplication,
   useApplicationState,
 } from '@/lib/state/application-context';
-import { selectPinnedContacts } from '@/lib/state/selectors';
+import { selectPinnedCount } from '@/lib/state/selectors';
 import { showNotice } from '@/lib/state/toasts';
 import { formatNumber } from '@/lib/text/format-count';
 
 export function BoardHeader({ onOpenSearch }: { onOpenSearch: () => void }) {
   const app = useApplication();
-  const cardCount = useApplicationState(
-    (state) => selectPinnedContacts(state).length,
-  );
+  const cardCount = useApplicationState(selectPinnedCount);
   const canUndo = useApplicationState((state) => state.undoHistory.length > 0);
   const isLocked = useApplicationState((state) => state.settings.isBoardLocked);
   const hasCards = cardCount > 0;

@@ -18,6 +18,7 @@ import {
 import {
   selectIsAnyCardVisible,
   selectPinnedContacts,
+  selectPinnedCount,
   selectViewport,
 } from '@/lib/state/selectors';
 import { MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
@@ -60,9 +61,7 @@ export function BackToCardsButton() {
  */
 export function BoardPositionControl() {
   const app = useApplication();
-  const cardCount = useApplicationState(
-    (state) => selectPinnedContacts(state).length,
-  );
+  const cardCount = useApplicationState(selectPinnedCount);
   const [current, setCurrent] = useState({
     index: -1,
     text: 'Adjust to move between cards',

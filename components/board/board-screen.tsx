@@ -30,16 +30,14 @@ import {
   useApplication,
   useApplicationState,
 } from '@/lib/state/application-context';
-import { selectPinnedContacts } from '@/lib/state/selectors';
+import { selectPinnedCount } from '@/lib/state/selectors';
 
 export function BoardScreen() {
   const app = useApplication();
   const viewportControl = useAnimatedViewport();
   const viewportRef = useRef<View>(null);
   const search = useBoardSearch();
-  const hasCards = useApplicationState(
-    (state) => selectPinnedContacts(state).length > 0,
-  );
+  const hasCards = useApplicationState((state) => selectPinnedCount(state) > 0);
   const [menu, setMenu] = useState<{
     contactId: string;
     viewportOrigin: Point;

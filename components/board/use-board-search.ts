@@ -9,7 +9,7 @@ import {
   useApplication,
   useApplicationState,
 } from '@/lib/state/application-context';
-import { selectPinnedContacts } from '@/lib/state/selectors';
+import { selectPinnedCount } from '@/lib/state/selectors';
 
 /** Searches the pinned cards and keeps the viewport on the current match. */
 export function useBoardSearch() {
@@ -50,7 +50,7 @@ export function useBoardSearch() {
   // The search would dim a card that was just pinned or asked for from another screen.
   const closeIfOutdated = useEffectEvent(
     (state: ApplicationState, previousState: ApplicationState) => {
-      const cardCount = selectPinnedContacts(state).length;
+      const cardCount = selectPinnedCount(state);
       const { pulsedContactId } = state;
       const isOtherCardPulsed =
         pulsedContactId !== previousState.pulsedContactId &&
@@ -59,7 +59,7 @@ export function useBoardSearch() {
       if (
         isOtherCardPulsed ||
         cardCount === 0 ||
-        cardCount > selectPinnedContacts(previousState).length
+        cardCount > selectPinnedCount(previousState)
       )
         close();
     },

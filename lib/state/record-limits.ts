@@ -4,7 +4,7 @@ import {
   getLabelNameKey,
 } from '@/lib/labels/label-name';
 import type { Records } from '@/lib/state/record-changes';
-import { selectPinnedContacts } from '@/lib/state/selectors';
+import { selectPinnedCount } from '@/lib/state/selectors';
 import { formatNumber } from '@/lib/text/format-count';
 
 export const RECORD_LIMITS = {
@@ -15,7 +15,7 @@ export const RECORD_LIMITS = {
   },
   pinnedCards: {
     maxCount: 1000,
-    getCount: (records: Records) => selectPinnedContacts(records).length,
+    getCount: selectPinnedCount,
     describe: (count: string) => `The board holds up to ${count} cards`,
   },
   memos: {
@@ -47,6 +47,7 @@ function findDuplicateLabelName(
   before: Records,
   after: Records,
 ): Label | undefined {
+  if (after.labels === before.labels) return undefined;
   const labels = [...after.labels.values()];
   const namedLabels = labels.filter(
     ({ id, name }) => before.labels.get(id)?.name !== name,

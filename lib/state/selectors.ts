@@ -46,6 +46,10 @@ export const selectPinnedContacts = createCollectionSelector(
     [...contacts.values()].filter((contact) => contact.pinned),
 );
 
+export function selectPinnedCount(records: Records): number {
+  return selectPinnedContacts(records).length;
+}
+
 /** A label restored by Undo can have the same `order` as another. */
 export const selectSortedLabels = createCollectionSelector(
   'labels',
@@ -145,7 +149,7 @@ const MAX_ANIMATED_CARD_COUNT = 100;
 
 /** Returns whether the Board has few enough cards to animate them and its viewport. */
 export function selectIsBoardAnimated(records: Records): boolean {
-  return selectPinnedContacts(records).length <= MAX_ANIMATED_CARD_COUNT;
+  return selectPinnedCount(records) <= MAX_ANIMATED_CARD_COUNT;
 }
 
 export function selectViewport({
